@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ES_MODULE_PACKAGES = ["@shopify/flash-list", "uuid"];
+
+module.exports = {
+  testTimeout: 30_000,
+  watchman: false,
+  projects: [
+    {
+      // Rules, storage and sync import nothing from React Native, so they run in plain Node.
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: [
+        "<rootDir>/src/{api,db,domain,store,sync}/**/*.test.js",
+        "<rootDir>/dev/**/*.test.js",
+      ],
+      modulePathIgnorePatterns: ["<rootDir>/server"],
+    },
+    {
+      displayName: "native",
+      preset: "jest-expo",
+      setupFiles: ["<rootDir>/jest.setup.js"],
+      resolver: "react-native-worklets/jest/resolver",
+      testMatch: [
+        "<rootDir>/__tests__/*.test.js",
+        "<rootDir>/src/{__tests__,components,hooks,navigation,screens,services}/**/*.test.js",
+      ],
+      modulePathIgnorePatterns: ["<rootDir>/server"],
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+      ),
+    },
+  ],
+};

@@ -1,0 +1,63 @@
+import os
+from contextlib import ExitStack
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, make_url
+
+from app.config import Settings
+from app.database import Base, parse_database_url
+from app.main import create_app
+from dev.prepare_database import drop_database, prepare_database
+from dev.settings import DevSettings
+
+JWT_SECRET = "test-only-secret-0123456789abcdefghij"
+
+
+class IsolatedSettings(Settings):
+    """Ignores the environment, so no test reaches a developer's real provider or SMTP server."""
+
+    @classmethod
+    def settings_customise_sources(cls, settings_cls, init_settings, **other_sources):
+        return (init_settings,)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """The address of a migrated database that exists only for this test run."""
+    url = make_url(DevSettings().database_url).set(database=f"quadrille_test_{os.getpid()}")
+    test_url = url.render_as_string(hide_password=False)
+    prepare_database(test_url)
+    yield test_url
+    drop_database(test_url)
+
+
+@pytest.fixture
+def engine(database_url):
+    """A synchronous engine on empty tables, for arranging and inspecting rows."""
+    engine = create_engine(parse_database_url(database_url), pool_pre_ping=True)
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def create_settings(database_url, engine):
+    def create_settings(**overrides):
+        defaults = {"database_url": database_url, "jwt_secret": JWT_SECRET}
+        return IsolatedSettings(**defaults | overrides)
+
+    return create_settings
+
+
+@pytest.fixture
+def create_client(create_settings):
+    with ExitStack() as stack:
+
+        def create_client(provider=None, mailer=None, **setting_overrides):
+            app = create_app(create_settings(**setting_overrides), provider, mailer)
+            return stack.enter_context(TestClient(app))
+
+        yield create_client

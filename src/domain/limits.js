@@ -1,0 +1,11 @@
+export const MAX_CAPTURE_LENGTH = 20_000;
+export const MAX_CAPTURE_ITEMS = 500;
+export const MAX_CAPTURE_PHOTOS = 5;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_DELEGATE_LENGTH = 100;
+export const MAX_STEPS_PER_TASK = 100;
+export const MAX_STEP_LENGTH = 200;
+export const MAX_STEP_MINUTES = 1440;
+export const MAX_TAG_NAME_LENGTH = 30;
+export const MAX_TAG_ALIASES = 20;
