@@ -1,0 +1,3 @@
+from app.media.service import delete_expired_photos
+
+__all__ = ["delete_expired_photos"]
