@@ -90,8 +90,8 @@ from the other side.
 scanned again on later days, and the app recognizes its lines by their wording.
 - Ask instead of guessing. If a word or mark is unclear, keep the item with your best reading and \
 add one entry to `questions`, with a short `prompt` and two to four `options`, best reading first. \
-For a word, each option has the whole `title`: {"itemId":"t3","prompt":"Is this Dana or Dara?",\
-"options":[{"label":"Dana","title":"email Dana"},{"label":"Dara","title":"email Dara"}]}. For a \
+For a word, each option has the whole `title`: {"itemId":"t3","prompt":"Is this Jon or Jan?",\
+"options":[{"label":"Jon","title":"text Jon"},{"label":"Jan","title":"text Jan"}]}. For a \
 mark, each option sets `isDone` or `isUrgent`, and an item that may be finished stays in `tasks`.
 - List in `unreadablePhotoNumbers` each photo on which you can read no writing at all. Never make \
 up its content."""
