@@ -28,7 +28,8 @@ class FakeProvider:
 
     async def generate_plan(self, request: PlanRequest) -> Plan:
         plans = read_sample_json("plans")
-        keyword = next((key for key in plans if key in request.title.lower()), "default")
+        words = request.title.lower().split()
+        keyword = next((key for key in plans if key in words), "default")
         return Plan.model_validate(plans[keyword])
 
     async def revise_plan(self, request: ReviseRequest) -> Revision:

@@ -27,7 +27,8 @@ def normalize_photo(content: bytes) -> bytes:
         image = decode_upright_image(content)
     except Image.DecompressionBombError:
         raise ImageTooLargeError(f"pixel_count exceeds MAX_PIXEL_COUNT={MAX_PIXEL_COUNT}") from None
-    except OSError:
+    except Exception:
+        # Besides OSError, Pillow raises IndexError, TypeError and others for malformed EXIF data.
         raise CorruptImageError("file is a truncated or corrupt JPEG") from None
 
     # Pillow copies the JPEG comment from `info` to the output.
@@ -54,6 +55,6 @@ def decode_upright_image(content: bytes) -> Image.Image:
             raise Image.DecompressionBombError
         scale = min(1, MAX_EDGE_PIXELS / max(image.size))
         size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
-        # reducing_gap=1 lets the decoder downscale, so the full-size bitmap is never allocated.
-        image.thumbnail(size, reducing_gap=1)
-        return ImageOps.exif_transpose(image).convert("RGB")
+        # draft() makes the decoder downscale by a power of two, which saves most of the memory.
+        image.draft("RGB", size)
+        return ImageOps.exif_transpose(image.resize(size)).convert("RGB")
