@@ -2,7 +2,7 @@
 
 from typing import Literal, Self
 
-from pydantic import SecretStr, field_validator, model_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
@@ -16,7 +16,7 @@ class DatabaseSettings(BaseSettings):
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
-    database_url: str
+    database_url: str = Field(pattern="^postgres(ql)?://")
 
 
 class Settings(DatabaseSettings):
@@ -37,7 +37,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str | None = None
+    smtp_sender: str | None = Field(default=None, pattern="@")
     sign_in_requests_per_address_per_hour: int = 5
     sign_in_requests_per_client_per_hour: int = 30
 
@@ -61,4 +61,6 @@ class Settings(DatabaseSettings):
             raise ValueError("AI_BASE_URL and AI_MODEL must be set together")
         if (self.smtp_host is None) != (self.smtp_sender is None):
             raise ValueError("SMTP_HOST and SMTP_SENDER must be set together")
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
         return self

@@ -15,6 +15,7 @@ from app.config import Settings
 from app.database import create_database_engine
 from app.errors import register_error_handlers
 from app.media.router import router as media_router
+from app.sync.notifications import ChangeListener
 from app.sync.router import router as sync_router
 from app.system.router import router as system_router
 
@@ -24,7 +25,8 @@ MAX_BODY_BYTES_BY_PATH = {"/media": 11 * MEGABYTE, "/sync": 8 * MEGABYTE}
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.change_listener.listen_in_background():
+        yield
     await app.state.engine.dispose()
 
 
@@ -42,6 +44,7 @@ def create_app(settings: Settings, provider: Provider | None, mailer: Mailer | N
     )
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.change_listener = ChangeListener(settings.database_url)
     app.state.provider = provider
     app.state.mailer = mailer
 

@@ -10,6 +10,8 @@ from app.database import Base, parse_database_url
 from app.main import create_app
 from dev.prepare_database import drop_database, prepare_database
 from dev.settings import DevSettings
+from tests.helpers import RecordingMailer
+from tests.sync.helpers import SyncClient
 
 JWT_SECRET = "test-only-secret-0123456789abcdefghij"
 
@@ -61,3 +63,35 @@ def create_client(create_settings):
             return stack.enter_context(TestClient(app))
 
         yield create_client
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def client(create_client, mailer):
+    return create_client(mailer=mailer)
+
+
+@pytest.fixture
+def sign_in(client, mailer):
+    """Returns a function that signs an email address in and returns its bearer token."""
+
+    def sign_in(email):
+        client.post("/auth/request", json={"email": email})
+        response = client.post("/auth/verify", json={"email": email, "code": mailer.get_code()})
+        return response.json()["token"]
+
+    return sign_in
+
+
+@pytest.fixture
+def account(client, sign_in):
+    return SyncClient(client, sign_in("ada@example.com"))
+
+
+@pytest.fixture
+def other_account(client, sign_in):
+    return SyncClient(client, sign_in("grace@example.com"))

@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, Text, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.auth.models import Account
+from app.database import Base
+
+
+class StoredRecord(Base):
+    """The latest version of one synced record."""
+
+    __tablename__ = "records"
+    __table_args__ = (Index("ix_records_revision", "account_id", "revision"),)
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Account.id, ondelete="CASCADE", onupdate="CASCADE"), primary_key=True
+    )
+    kind: Mapped[str] = mapped_column(Text, primary_key=True)
+    id: Mapped[str] = mapped_column(Text, primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    # The validated record as JSON text, which a pull returns without parsing it.
+    body: Mapped[str] = mapped_column(Text)
+    stored_at: Mapped[datetime] = mapped_column(DateTime(timezone=True), server_default=func.now())
+
+    # Copied from `body` for conflict checks and the purge job.
+    updated_at: Mapped[int] = mapped_column(BigInteger)
+    is_deleted: Mapped[bool]
+    is_purged: Mapped[bool]
+    task_id: Mapped[str | None] = mapped_column(Text)
