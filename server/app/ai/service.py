@@ -5,8 +5,8 @@ import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import TypeVar
 
-from app.ai.completions import Output
 from app.ai.errors import AiInvalidOutputError, AiTimeoutError, UnreadablePhotoError
 from app.ai.provider import Provider, ProviderDependency, require_provider
 from app.ai.revisions import sanitize_revision
@@ -26,6 +26,8 @@ from app.media.service import consume_photos
 from app.rate_limits.service import ClientKeyDependency, enforce_rate_limit
 
 logger = logging.getLogger(__name__)
+
+Result = TypeVar("Result")
 
 
 @dataclass
@@ -66,7 +68,7 @@ class AiService:
         revision = await self.call_provider(lambda provider: provider.revise_plan(request))
         return sanitize_revision(revision, request.steps)
 
-    async def call_provider(self, operation: Callable[[Provider], Awaitable[Output]]) -> Output:
+    async def call_provider(self, operation: Callable[[Provider], Awaitable[Result]]) -> Result:
         provider = require_provider(self.provider)
         await self.enforce_rate_limits()
         try:
@@ -91,8 +93,8 @@ class AiService:
 
 
 async def run_with_retry(
-    attempt: Callable[[], Awaitable[Output]], timeout_seconds: float
-) -> Output:
+    attempt: Callable[[], Awaitable[Result]], timeout_seconds: float
+) -> Result:
     """Run `attempt`, and once more after invalid output. `timeout_seconds` covers both runs."""
     try:
         async with asyncio.timeout(timeout_seconds):
