@@ -8,7 +8,9 @@ def test_weak_jwt_secret_is_rejected(create_settings, secret):
         create_settings(jwt_secret=secret)
 
 
-@pytest.mark.parametrize("overrides", [{"ai_model": "model"}, {"smtp_host": "localhost"}])
+@pytest.mark.parametrize(
+    "overrides", [{"ai_model": "model"}, {"smtp_host": "localhost"}, {"smtp_username": "user"}]
+)
 def test_partial_setting_group_is_rejected(create_settings, overrides):
     with pytest.raises(ValidationError, match="must be set together"):
         create_settings(**overrides)

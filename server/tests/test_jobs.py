@@ -4,18 +4,23 @@ from queue import Queue
 import pytest
 from celery.contrib.testing.worker import start_worker
 from celery.signals import task_postrun
-from sqlalchemy import func, insert, select, text, update
+from sqlalchemy import func, insert, select, table, update
 
 from app.auth.models import SignInCode
 from app.jobs.cleanup import create_celery_app
 from app.media.models import Photo
 from app.rate_limits.models import RateLimitWindow
-from app.sync.models import StoredRecord
+from app.sync.models import PushReceipt, StoredRecord
 from tests.sync.helpers import build_step, build_tag, build_task, build_tombstone
 
 PAST = func.now() - timedelta(minutes=1)
 FUTURE = func.now() + timedelta(minutes=1)
 CODE_COLUMNS = {"email_digest": "a", "attempt_count": 0, "failure_count": 0}
+
+
+def count_rows(engine, model):
+    with engine.connect() as connection:
+        return connection.scalar(select(func.count()).select_from(model))
 
 
 @pytest.fixture
@@ -59,8 +64,20 @@ def test_job_deletes_only_expired_rows(
 
     celery_app.tasks[job_name]()
 
-    with engine.connect() as connection:
-        assert connection.scalar(select(func.count()).select_from(model)) == expected_count
+    assert count_rows(engine, model) == expected_count
+
+
+@pytest.mark.parametrize(("expires_at", "expected_count"), [(PAST, 0), (FUTURE, 1)])
+def test_only_expired_push_receipts_are_deleted(
+    celery_app, engine, account, expires_at, expected_count
+):
+    account.push_records(task=[build_task()])
+    with engine.begin() as connection:
+        connection.execute(update(PushReceipt).values(expires_at=expires_at))
+
+    celery_app.tasks["clean_push_receipts"]()
+
+    assert count_rows(engine, PushReceipt) == expected_count
 
 
 def test_task_binned_for_seven_days_becomes_a_tombstone(account, clean_records_after):
@@ -110,5 +127,4 @@ def test_worker_on_the_postgresql_broker_deletes_consumed_messages(celery_app, e
         job.delay()
         assert states.get(timeout=30) == "SUCCESS"
 
-    with engine.connect() as connection:
-        assert connection.scalar(text("SELECT count(*) FROM kombu_message")) == 0
+    assert count_rows(engine, table("kombu_message")) == 0

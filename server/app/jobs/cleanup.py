@@ -9,6 +9,7 @@ from app.config import Settings
 from app.database import parse_database_url
 from app.media.service import delete_expired_photos
 from app.rate_limits.models import RateLimitWindow
+from app.sync.models import PushReceipt
 from app.sync.purge import purge_expired_records
 
 EVERY_MINUTE = crontab()
@@ -44,6 +45,11 @@ def create_celery_app(settings: Settings) -> Celery:
             is_expired = RateLimitWindow.expires_at <= func.now()
             connection.execute(delete(RateLimitWindow).where(is_expired))
 
+    @app.task(name="clean_push_receipts", shared=False)
+    def clean_push_receipts() -> None:
+        with engine.begin() as connection:
+            connection.execute(delete(PushReceipt).where(PushReceipt.expires_at <= func.now()))
+
     @app.task(name="clean_records", shared=False)
     def clean_records() -> None:
         purge_expired_records(engine)
@@ -56,6 +62,12 @@ def create_celery_app(settings: Settings) -> Celery:
                 connection.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
     app.add_periodic_task(EVERY_MINUTE, clean_photos.s(), name=clean_photos.name)
-    for task in (clean_sign_in_codes, clean_rate_limits, clean_records, clean_broker_messages):
+    for task in (
+        clean_sign_in_codes,
+        clean_rate_limits,
+        clean_push_receipts,
+        clean_records,
+        clean_broker_messages,
+    ):
         app.add_periodic_task(EVERY_HOUR, task.s(), name=task.name)
     return app

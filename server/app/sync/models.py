@@ -29,3 +29,15 @@ class StoredRecord(Base):
     is_deleted: Mapped[bool]
     is_purged: Mapped[bool]
     task_id: Mapped[str | None] = mapped_column(Text)
+
+
+class PushReceipt(Base):
+    """Marks a push as stored, so that its repetition succeeds and changes nothing."""
+
+    __tablename__ = "push_receipts"
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Account.id, ondelete="CASCADE", onupdate="CASCADE"), primary_key=True
+    )
+    push_id: Mapped[UUID] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))

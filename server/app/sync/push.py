@@ -2,24 +2,29 @@
 
 import json
 from collections.abc import Sequence
+from datetime import timedelta
 from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import text, update
+from sqlalchemy import func, text, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from app.auth.accounts import get_account_revision
 from app.auth.models import Account
 from app.errors import ApiError
+from app.sync.models import PushReceipt
 from app.sync.notifications import build_notification
 from app.sync.records import RECORD_SCHEMAS, RecordKind, StepRecord, TaskTagRecord, Tombstone
 from app.sync.schemas import PushRequest, PushResponse, RejectedRecord, UnvalidatedRecord
 
+RECEIPT_LIFETIME = timedelta(days=30)
+
 # Each statement takes the whole batch as one JSON parameter; a parameter per value is far slower.
 SELECT_STORED_ROWS = text("""
-    SELECT kind, id, revision, body, updated_at, is_purged
+    SELECT kind, id, revision, updated_at, is_purged
     FROM jsonb_to_recordset(:keys) AS pushed (kind text, id text)
     JOIN records USING (kind, id)
     WHERE account_id = :account_id
@@ -94,10 +99,21 @@ def parse_records(request: PushRequest) -> tuple[list[PushedRow], list[RejectedR
     return list(rows.values()), rejected
 
 
+async def insert_receipt(connection: AsyncConnection, account_id: UUID, push_id: UUID) -> bool:
+    """Return False if `push_id` already has a receipt."""
+    statement = (
+        insert(PushReceipt)
+        .values(account_id=account_id, push_id=push_id, expires_at=func.now() + RECEIPT_LIFETIME)
+        .on_conflict_do_nothing()
+        .returning(PushReceipt.push_id)
+    )
+    return await connection.scalar(statement) is not None
+
+
 async def select_newer_rows(
     connection: AsyncConnection, account_id: UUID, since: int, rows: Sequence[PushedRow]
 ) -> list[PushedRow]:
-    """Return the `rows` to store. Raise if one differs from a version stored after `since`."""
+    """Return the `rows` to store. Raise SyncConflictError if one changed after `since`."""
     keys = json.dumps([{"kind": row.kind, "id": row.id} for row in rows])
     result = await connection.execute(SELECT_STORED_ROWS, {"account_id": account_id, "keys": keys})
     stored_rows = {(stored.kind, stored.id): stored for stored in result}
@@ -105,8 +121,7 @@ async def select_newer_rows(
     newer_rows = []
     for row in rows:
         stored = stored_rows.get((row.kind, row.id))
-        # An equal body is a repeated request, not a conflict.
-        if stored and stored.revision > since and stored.body != row.body:
+        if stored and stored.revision > since:
             raise SyncConflictError(
                 f"{row.kind} id={row.id} changed at revision={stored.revision}, after since={since}"
             )
@@ -139,6 +154,8 @@ async def store_records(
     async with engine.begin() as connection:
         # The lock makes revisions commit in order, so a reader's cursor never skips a row.
         revision = await get_account_revision(connection, account_id, lock=True)
+        if not await insert_receipt(connection, account_id, request.push_id):
+            return PushResponse(cursor=request.since, rejected=rejected)
         newer_rows = await select_newer_rows(connection, account_id, request.since, rows)
         if newer_rows:
             await write_rows(connection, account_id, revision, newer_rows)

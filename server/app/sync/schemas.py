@@ -1,6 +1,7 @@
 """Request and response bodies of the sync protocol."""
 
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import ConfigDict, Field, field_validator
 
@@ -47,6 +48,7 @@ class PullResponse(ApiModel):
 
 
 class PushRequest(ApiModel):
+    push_id: UUID = Field(description="An idempotency key: repeat it only with the same records")
     since: Revision = Field(description="The cursor of the latest response that the client stored")
     # Each record is validated separately, so that an invalid one blocks no other.
     records: dict[RecordKind, list[UnvalidatedRecord]]

@@ -81,8 +81,8 @@ class SyncClient:
         self.token = token
         self.headers = {"Authorization": f"Bearer {token}"}
 
-    def push_records(self, since=0, **records):
-        body = {"since": since, "records": records}
+    def push_records(self, since=0, push_id=None, **records):
+        body = {"pushId": str(push_id or uuid4()), "since": since, "records": records}
         return self.http_client.post("/sync", json=body, headers=self.headers)
 
     def pull_page(self, since=0):

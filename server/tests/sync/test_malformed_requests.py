@@ -1,4 +1,5 @@
 import json
+from uuid import uuid4
 
 import pytest
 from hypothesis import HealthCheck, given, settings
@@ -28,7 +29,8 @@ def post_content(account, path, content):
 
 def push_escaped(account, records):
     """Push with non-ASCII characters escaped, which is how a lone surrogate can be sent."""
-    return post_content(account, "/sync", json.dumps({"since": 0, "records": records}))
+    body = {"pushId": str(uuid4()), "since": 0, "records": records}
+    return post_content(account, "/sync", json.dumps(body))
 
 
 @pytest.mark.parametrize(
@@ -120,7 +122,9 @@ def test_unparsable_body_gives_a_client_error(account, path, content):
 @property_settings
 @given(
     path=st.sampled_from(["/sync", "/auth/request", "/auth/verify"]),
-    body=st.fixed_dictionaries(dict.fromkeys(["since", "records", "email", "code"], json_values)),
+    body=st.fixed_dictionaries(
+        dict.fromkeys(["pushId", "since", "records", "email", "code"], json_values)
+    ),
 )
 def test_arbitrary_body_never_gives_a_server_error(account, path, body):
     assert not post_content(account, path, json.dumps(body)).is_server_error

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.helpers import get_error
@@ -79,13 +81,24 @@ def test_page_ends_after_a_record_larger_than_the_page_size(account):
 
 
 def test_repeated_push_succeeds_and_changes_nothing(account):
-    task = build_task()
+    task, push_id = build_task(), uuid4()
+    account.push_records(push_id=push_id, task=[task])
+    account.push_records(since=1, task=[task | {"updatedAt": 2000}])
+
+    response = account.push_records(push_id=push_id, task=[task])
+
+    assert response.json() == {"cursor": 0, "rejected": []}
+    assert account.pull_records(since=2) == {}
+
+
+def test_repetition_of_a_conflicting_push_conflicts_again(account):
+    task, push_id = build_task(), uuid4()
     account.push_records(task=[task])
+    account.push_records(push_id=push_id, task=[task])
 
-    response = account.push_records(task=[task])
+    response = account.push_records(push_id=push_id, task=[task])
 
-    assert response.status_code == 200
-    assert account.pull_records(since=1) == {}
+    assert get_error(response) == (409, "sync_conflict")
 
 
 @pytest.mark.parametrize(
