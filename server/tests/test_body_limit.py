@@ -2,7 +2,7 @@ import pytest
 
 from app.body_limit import MEGABYTE
 from dev.fake_provider import FakeProvider
-from tests.ai.helpers import get_error
+from tests.helpers import get_error
 
 BODY = b'{"title": "Tax filing"}'
 

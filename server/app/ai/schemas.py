@@ -3,31 +3,27 @@
 from datetime import date
 from typing import Annotated, Self
 
-from pydantic import ConfigDict, Field, StringConstraints, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from app.schemas import ApiModel
+from app.sync.records import Deadline, Minutes, Note, StepText, StorableText, TagName, Title, Zone
 
 MAX_CAPTURE_LENGTH = 20_000
 MAX_CAPTURE_ITEMS = 500
 MAX_CAPTURE_PHOTOS = 5
 MAX_TAG_COUNT = 1000
-MAX_TAG_NAME_LENGTH = 30
-MAX_TITLE_LENGTH = 200
-MAX_NOTE_LENGTH = 10_000
 MAX_STEPS_PER_TASK = 100
-MAX_STEP_LENGTH = 200
-MAX_STEP_MINUTES = 1440
 MAX_ID_LENGTH = 100
 
-# Matching a pattern also rejects lone surrogates, which UTF-8 cannot encode.
-Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
-NonEmptyText = Annotated[Text, Field(min_length=1)]
+NonEmptyText = Annotated[StorableText, Field(min_length=1)]
 Identifier = Annotated[NonEmptyText, Field(max_length=MAX_ID_LENGTH)]
-TagName = Annotated[Text, Field(max_length=MAX_TAG_NAME_LENGTH)]
-Deadline = Annotated[str, Field(pattern=r"^\d{4}-\d{2}-\d{2}(T\d{2}:\d{2})?$")]
 
 
-class OutputModel(ApiModel):
+class TrimmedModel(ApiModel):
+    model_config = ConfigDict(str_strip_whitespace=True)
+
+
+class OutputModel(TrimmedModel):
     """A body that a language model writes, so equivalent spellings of a value are accepted."""
 
     model_config = ConfigDict(coerce_numbers_to_str=True)
@@ -40,8 +36,8 @@ class OutputModel(ApiModel):
         return {name: value for name, value in data.items() if value not in (None, "")}
 
 
-class SortRequest(ApiModel):
-    text: Annotated[Text, Field(max_length=MAX_CAPTURE_LENGTH)] | None = None
+class SortRequest(TrimmedModel):
+    text: Annotated[StorableText, Field(max_length=MAX_CAPTURE_LENGTH)] | None = None
     media_ids: list[Identifier] = Field([], max_length=MAX_CAPTURE_PHOTOS)
     tag_names: list[TagName] = Field([], max_length=MAX_TAG_COUNT)
     captured_on: date
@@ -56,15 +52,15 @@ class SortRequest(ApiModel):
 class ClassifiedItem(OutputModel):
     id: Identifier
     title: NonEmptyText
-    zone: int = Field(ge=1, le=4)
+    zone: Zone
     is_urgent: bool = False
-    reason: Text = "Best guess"
-    deadline_text: Text | None = None
-    recurrence_text: Text | None = None
-    header: Text | None = None
+    reason: StorableText = "Best guess"
+    deadline_text: StorableText | None = None
+    recurrence_text: StorableText | None = None
+    header: StorableText | None = None
     tag_names: list[NonEmptyText] = Field([])
     steps: list[NonEmptyText] = Field([])
-    note: Text | None = None
+    note: StorableText | None = None
 
 
 class TranscriptionOption(OutputModel):
@@ -102,8 +98,8 @@ class ClassifierOutput(Classification):
 
 
 class PlannedStep(OutputModel):
-    text: Annotated[NonEmptyText, Field(max_length=MAX_STEP_LENGTH)]
-    minutes: Annotated[int, Field(ge=1, le=MAX_STEP_MINUTES)] | None = None
+    text: StepText
+    minutes: Minutes | None = None
 
 
 class Plan(OutputModel):
@@ -122,9 +118,9 @@ class Revision(OutputModel):
     steps: list[RevisedStep]
 
 
-class ExistingStep(ApiModel):
-    text: Annotated[Text, Field(max_length=MAX_STEP_LENGTH)]
-    minutes: Annotated[int, Field(ge=0, le=MAX_STEP_MINUTES)] | None = None
+class ExistingStep(TrimmedModel):
+    text: StepText
+    minutes: Minutes | None = None
     is_done: bool
 
 
@@ -132,8 +128,8 @@ class IdentifiedStep(ExistingStep):
     id: Identifier
 
 
-class TaskSummary(ApiModel):
-    title: Annotated[NonEmptyText, Field(max_length=MAX_TITLE_LENGTH)]
+class TaskSummary(TrimmedModel):
+    title: Title
     deadline: Deadline | None = None
 
 
@@ -144,4 +140,4 @@ class PlanRequest(TaskSummary):
 
 class ReviseRequest(TaskSummary):
     steps: list[IdentifiedStep] = Field(max_length=MAX_STEPS_PER_TASK)
-    change: Annotated[NonEmptyText, Field(max_length=MAX_NOTE_LENGTH)]
+    change: Note = Field(min_length=1)

@@ -6,6 +6,7 @@ from fastapi import APIRouter, UploadFile
 
 from app.ai.errors import AiNotConfiguredError
 from app.ai.provider import ProviderDependency, require_provider
+from app.ai.schemas import MAX_CAPTURE_PHOTOS
 from app.dependencies import EngineDependency, SettingsDependency
 from app.errors import describe_errors
 from app.media.errors import (
@@ -51,6 +52,9 @@ async def upload_photo(
     require_provider(provider)
     await enforce_rate_limit(
         engine, f"media:{client_key}", settings.ai_requests_per_minute, timedelta(minutes=1)
+    )
+    await enforce_rate_limit(
+        engine, "media:global", settings.ai_requests_per_day * MAX_CAPTURE_PHOTOS, timedelta(days=1)
     )
     content = await asyncio.get_running_loop().run_in_executor(
         image_executor, lambda: normalize_photo(file.file.read())

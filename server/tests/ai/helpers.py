@@ -56,10 +56,6 @@ def create_jpeg(size=(64, 48), mode="RGB", **options):
     return encode_image(Image.new(mode, size, "white"), **options)
 
 
-def get_error(response):
-    return response.status_code, response.json()["error"]
-
-
 def get_sent_data(provider_mock):
     return json.loads(get_user_text(provider_mock.get_requests()[-1]["body"]))
 

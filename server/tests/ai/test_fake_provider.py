@@ -11,11 +11,11 @@ from tests.ai.helpers import (
     STEP,
     create_jpeg,
     encode_image,
-    get_error,
     post_request,
     post_sort,
     sort_photos,
 )
+from tests.helpers import get_error
 
 
 @pytest.fixture

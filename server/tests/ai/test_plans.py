@@ -6,7 +6,8 @@ from hypothesis import strategies as st
 
 from app.ai.revisions import sanitize_revision
 from app.ai.schemas import IdentifiedStep, Revision
-from tests.ai.helpers import STEP, get_error, get_sent_data, post_request
+from tests.ai.helpers import STEP, get_sent_data, post_request
+from tests.helpers import get_error
 
 DONE_STEP = {"id": "done", "text": "Book the room", "minutes": 5, "isDone": True}
 UNDONE_STEP = {"id": "undone", "text": "Send the agenda", "minutes": None, "isDone": False}

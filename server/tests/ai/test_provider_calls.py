@@ -9,10 +9,10 @@ from tests.ai.helpers import (
     CLASSIFICATION,
     ITEM,
     OUTPUT_BY_PATH,
-    get_error,
     post_request,
     post_sort,
 )
+from tests.helpers import get_error
 
 USER_TEXT = "confidential-diagnosis"
 QUESTION = {"itemId": "t9", "prompt": "Done?", "options": [{"label": "Yes"}]}

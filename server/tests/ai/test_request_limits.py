@@ -7,7 +7,8 @@ from sqlalchemy import select, update
 from app.main import create_app
 from app.rate_limits.models import RateLimitWindow
 from dev.fake_provider import FakeProvider
-from tests.ai.helpers import create_jpeg, get_error, post_photo, post_request
+from tests.ai.helpers import create_jpeg, post_photo, post_request
+from tests.helpers import get_error
 
 
 @pytest.fixture
@@ -68,8 +69,16 @@ def test_uploads_are_limited_per_client(create_limited_client):
     assert [post_photo(client, create_jpeg()).status_code for _ in range(2)] == [200, 429]
 
 
+def test_global_upload_limit_is_five_per_daily_request(create_limited_client):
+    client = create_limited_client(ai_requests_per_day=1)
+
+    assert [post_photo(client, create_jpeg()).status_code for _ in range(6)] == [200] * 5 + [429]
+
+
 def test_client_address_is_not_stored(create_limited_client, engine):
     post_photo(create_limited_client(), create_jpeg())
 
     with engine.connect() as connection:
-        assert "testclient" not in connection.scalars(select(RateLimitWindow.key)).one()
+        keys = connection.scalars(select(RateLimitWindow.key)).all()
+    assert len(keys) == 2
+    assert "testclient" not in "".join(keys)

@@ -12,13 +12,13 @@ from tests.ai.helpers import (
     CLASSIFICATION,
     create_jpeg,
     encode_image,
-    get_error,
     get_sent_data,
     get_sent_images,
     post_sort,
     sort_photos,
     upload_photo,
 )
+from tests.helpers import get_error
 
 ROTATE_CLOCKWISE = 6
 
@@ -102,18 +102,22 @@ def test_no_photo_remains_after_a_provider_response(
     assert (response.status_code, get_photo_ids(engine)) == (expected_status, [])
 
 
-@pytest.mark.parametrize(
-    ("settings", "expected_status"),
-    [({"ai_timeout_seconds": 0.5}, 504), ({"ai_requests_per_day": 0}, 429)],
-)
-def test_no_photo_remains_after_a_timeout_or_rate_limit(
-    create_ai_client, provider_mock, engine, settings, expected_status
-):
+def test_no_photo_remains_after_a_timeout(create_ai_client, provider_mock, engine):
     provider_mock.enqueue_response(CLASSIFICATION, delay_seconds=60)
 
-    response = sort_photos(create_ai_client(**settings), create_jpeg())
+    response = sort_photos(create_ai_client(ai_timeout_seconds=0.5), create_jpeg())
 
-    assert (response.status_code, get_photo_ids(engine)) == (expected_status, [])
+    assert (response.status_code, get_photo_ids(engine)) == (504, [])
+
+
+def test_no_photo_remains_after_a_rate_limit(create_ai_client, provider_mock, engine):
+    client = create_ai_client(ai_requests_per_minute=1)
+    post_sort(client)
+    provider_mock.enqueue_response(CLASSIFICATION)
+
+    response = sort_photos(client, create_jpeg())
+
+    assert (response.status_code, get_photo_ids(engine)) == (429, [])
 
 
 def test_no_photo_remains_after_a_request_with_an_unknown_media_id(client, engine):

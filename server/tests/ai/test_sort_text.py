@@ -2,7 +2,8 @@ import pytest
 
 from app.ai.prompts import SORT_RULES, SORT_TEXT_PROMPT
 from app.ai.schemas import Classification
-from tests.ai.helpers import CLASSIFICATION, ITEM, get_error, get_sent_data, post_sort
+from tests.ai.helpers import CLASSIFICATION, ITEM, get_sent_data, post_sort
+from tests.helpers import get_error
 
 ITEM_DEFAULTS = {
     "isUrgent": False,

@@ -8,7 +8,8 @@ from PIL import ExifTags, Image
 
 from app.errors import ApiError
 from app.media.images import MAX_UPLOAD_BYTES, normalize_photo
-from tests.ai.helpers import create_jpeg, encode_image, get_error, post_photo
+from tests.ai.helpers import create_jpeg, encode_image, post_photo
+from tests.helpers import get_error
 
 START_OF_FRAME = b"\xff\xc0"
 GRADIENT_JPEG = encode_image(Image.radial_gradient("L"))
