@@ -13,6 +13,7 @@ export function getOrCreateAccount(email) {
       email,
       token: randomUUID(),
       revision: 0,
+      storedPushIds: new Set(),
       // Maps "kind:id" to { kind, record, revision }.
       rowByKey: new Map(),
       // Emits "change" after a push and after the account's deletion.

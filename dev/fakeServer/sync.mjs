@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
-
 import { Router } from "express";
 
 import { authenticateRequest } from "./accounts.mjs";
@@ -7,17 +5,18 @@ import { ApiError } from "./errors.mjs";
 import {
   getSchemaReference,
   getValidationMessage,
+  openApi,
   validateValue,
 } from "./validation.mjs";
 
 const PAGE_SIZE = 500;
 const REVISION_SCHEMA = { type: "integer", minimum: 0 };
+const { PushRequest } = openApi.components.schemas;
 // Unlike PushRequest, this leaves the records unchecked, so that an invalid one blocks no other.
 const PUSH_ENVELOPE_SCHEMA = {
-  type: "object",
-  required: ["since", "records"],
+  ...PushRequest,
   properties: {
-    since: REVISION_SCHEMA,
+    ...PushRequest.properties,
     records: {
       type: "object",
       propertyNames: {
@@ -59,10 +58,7 @@ function parseRecords(recordsByKind) {
 
 function checkForConflict(account, since, row) {
   const storedRow = account.rowByKey.get(getRowKey(row));
-  if (
-    storedRow?.revision > since &&
-    !isDeepStrictEqual(storedRow.record, row.record)
-  ) {
+  if (storedRow?.revision > since) {
     throw new ApiError(
       409,
       "sync_conflict",
@@ -106,12 +102,20 @@ syncRouter.get("/sync", (request, response) => {
 
 syncRouter.post("/sync", (request, response) => {
   const account = authenticateRequest(request);
-  const { since, records } = validateValue(PUSH_ENVELOPE_SCHEMA, request.body);
+  const { pushId, since, records } = validateValue(
+    PUSH_ENVELOPE_SCHEMA,
+    request.body,
+  );
   const { rows, rejected } = parseRecords(records);
-  const hasPulledEverything = since === account.revision;
+  if (account.storedPushIds.has(pushId)) {
+    response.json({ cursor: since, rejected });
+    return;
+  }
 
+  const hasPulledEverything = since === account.revision;
   rows.forEach((row) => checkForConflict(account, since, row));
   rows.forEach((row) => storeRowIfNewer(account, row));
+  account.storedPushIds.add(pushId);
   account.events.emit("change");
   response.json({
     cursor: hasPulledEverything ? account.revision : since,

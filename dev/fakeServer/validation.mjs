@@ -8,8 +8,10 @@ import { InvalidRequestError } from "./errors.mjs";
 
 const OPENAPI_URL = new URL("../../server/openapi.json", import.meta.url);
 
+export const openApi = JSON.parse(readFileSync(OPENAPI_URL));
+
 const ajv = addFormats(new Ajv({ strictSchema: false, useDefaults: true }));
-ajv.addSchema(JSON.parse(readFileSync(OPENAPI_URL)), "openapi");
+ajv.addSchema(openApi, "openapi");
 
 export const getSchemaReference = (name) =>
   `openapi#/components/schemas/${name}`;

@@ -22,8 +22,8 @@ beforeEach(async () => {
   token = await signIn();
 });
 
-async function pushRecords(since, usage) {
-  const json = { since, records: { usage } };
+async function pushRecords(since, usage, pushId = crypto.randomUUID()) {
+  const json = { pushId, since, records: { usage } };
   return (await sendRequest("POST", "/sync", { token, json })).body;
 }
 
@@ -88,6 +88,16 @@ test("reports a conflict with a record that changed after the cursor", async () 
   await pushRecords(0, [RECORD]);
 
   expect((await pushRecords(0, [NEWER_RECORD])).error).toBe("sync_conflict");
+});
+
+test("accepts a repeated push without a conflict", async () => {
+  const pushId = crypto.randomUUID();
+  await pushRecords(0, [RECORD], pushId);
+
+  expect(await pushRecords(0, [RECORD], pushId)).toEqual({
+    cursor: 0,
+    rejected: [],
+  });
 });
 
 test("rejects an invalid record and stores the others", async () => {
