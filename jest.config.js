@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ES_MODULE_PACKAGES = ["@shopify/flash-list", "uuid"];
+const ES_MODULE_PACKAGES = ["uuid"];
 
 module.exports = {
   testTimeout: 30_000,
@@ -19,6 +19,7 @@ module.exports = {
     {
       displayName: "native",
       preset: "jest-expo",
+      fakeTimers: { enableGlobally: true },
       setupFiles: ["<rootDir>/jest.setup.js"],
       resolver: "react-native-worklets/jest/resolver",
       testMatch: [

@@ -1,0 +1,77 @@
+import { mergeSnapshots } from "../domain/weeks/snapshot";
+import { computeWeekStatistics } from "../domain/weeks/statistics";
+import { JSON_ARRAY_VALUES, buildRecordSql, selectJson } from "./recordSql";
+
+/*
+ * Local data derived from closed weeks and never synced. It is updated when a week or task is
+ * stored, so the Board and the Log parse no snapshot.
+ */
+
+async function updateWeekSummary(transaction, { sequenceNumber, startDate }) {
+  // Devices that wrapped up offline each stored their own record of the same week.
+  const weeks = await selectJson(
+    transaction,
+    `SELECT json_group_array(${buildRecordSql("week")} ORDER BY closedAt, id) AS json
+     FROM weeks WHERE sequenceNumber = ? AND startDate = ?`,
+    [sequenceNumber, startDate],
+  );
+  const { id, endDate, nextStartDate, closedAt } = weeks.at(-1);
+  const { doneCount, ...statistics } = computeWeekStatistics(
+    mergeSnapshots(weeks.map((week) => week.snapshot)),
+  );
+  await transaction.runAsync(
+    "INSERT OR REPLACE INTO weekSummaries VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
+    [
+      sequenceNumber,
+      startDate,
+      endDate,
+      nextStartDate,
+      closedAt,
+      id,
+      doneCount,
+      JSON.stringify(statistics),
+    ],
+  );
+}
+
+export async function indexWeeks(transaction, records) {
+  const weeks = records.filter((record) => !record.purgedAt);
+  const entries = weeks.flatMap((week) =>
+    week.snapshot.tasks.map((task) => [
+      task.id,
+      week.id,
+      week.sequenceNumber,
+      task.isDone,
+    ]),
+  );
+  await transaction.runAsync(
+    `INSERT OR REPLACE INTO weekEntries (taskId, weekId, sequenceNumber, isDone)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [JSON.stringify(entries)],
+  );
+  for (const week of weeks) await updateWeekSummary(transaction, week);
+}
+
+export async function updateDerivedTaskColumns(transaction, taskIds) {
+  await transaction.runAsync(
+    `UPDATE tasks SET
+       archivedWeekId = (
+         SELECT weekId FROM weekEntries AS entry
+         WHERE entry.taskId = tasks.id AND entry.isDone AND tasks.isDone
+         ORDER BY sequenceNumber DESC, weekId LIMIT 1),
+       rolloverCount = (
+         SELECT count(DISTINCT sequenceNumber) FROM weekEntries AS entry
+         WHERE entry.taskId = tasks.id AND NOT entry.isDone)
+     WHERE id IN (SELECT taskId FROM weekEntries WHERE taskId IN ${JSON_ARRAY_VALUES})`,
+    [JSON.stringify(taskIds)],
+  );
+}
+
+/** Returns `{ sequenceNumber, startDate, nextStartDate }` of the last closed week, or null. */
+export function getLastClosedWeek(connection) {
+  return connection.getFirstAsync(
+    `SELECT sequenceNumber, startDate, nextStartDate FROM weekSummaries
+     ORDER BY sequenceNumber DESC, startDate DESC LIMIT 1`,
+    [],
+  );
+}

@@ -1,0 +1,62 @@
+import { MAX_TAG_NAME_LENGTH } from "./limits";
+import { normalizeName } from "./text";
+
+/** Tag colors are user data that syncs, so they are the same in both themes. */
+export const TAG_COLORS = [
+  { name: "Blue", color: "#378ADD" },
+  { name: "Clay", color: "#CA8F73" },
+  { name: "Teal", color: "#2AA5A0" },
+  { name: "Pink", color: "#D9649A" },
+  { name: "Olive", color: "#8A9A3B" },
+  { name: "Violet", color: "#9B6BDF" },
+  { name: "Orange", color: "#E8833A" },
+  { name: "Slate", color: "#708399" },
+  { name: "Green", color: "#46A758" },
+  { name: "Gold", color: "#C9A227" },
+];
+
+export function selectActiveTags(tags) {
+  return tags.filter((tag) => !tag.retiredAt);
+}
+
+export function findActiveTagByName(tags, name) {
+  return selectActiveTags(tags).find(
+    (tag) => normalizeName(tag.name) === normalizeName(name),
+  );
+}
+
+/** Returns the first of the colors that the active `tags` use least. */
+export function pickTagColor(tags) {
+  const activeTags = selectActiveTags(tags);
+  const useCounts = TAG_COLORS.map(
+    ({ color }) => activeTags.filter((tag) => tag.color === color).length,
+  );
+  return TAG_COLORS[useCounts.indexOf(Math.min(...useCounts))].color;
+}
+
+/** Returns `tags` followed by a `{ name, color }` for each of `names` that has no active tag. */
+export function previewTags(tags, names) {
+  const allTags = [...tags];
+  for (const name of new Set(names)) {
+    if (!findActiveTagByName(allTags, name))
+      allTags.push({ name, color: pickTagColor(allTags) });
+  }
+  return allTags;
+}
+
+/** Returns the message that says why `name` cannot join `otherTags`, or undefined if it can. */
+export function validateTagName(name, otherTags) {
+  if (name.trim() === "") return "Give the tag a name.";
+  if (name.trim().length > MAX_TAG_NAME_LENGTH)
+    return `A tag name can have up to ${MAX_TAG_NAME_LENGTH} characters.`;
+  const existingTag = findActiveTagByName(otherTags, name);
+  return existingTag && `You already have a tag called “${existingTag.name}”.`;
+}
+
+/** Returns the tags of `task` by name. A tag that sync has not delivered yet is omitted. */
+export function getTaskTags(task, tagsById) {
+  return task.tagIds
+    .map((tagId) => tagsById.get(tagId))
+    .filter(Boolean)
+    .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+}

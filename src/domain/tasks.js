@@ -1,0 +1,27 @@
+/** Returns the filled share of the task's progress circle, from 0 to 1. */
+export function getTaskProgress({ isDone, steps }) {
+  if (isDone) return 1;
+  return steps.length === 0
+    ? 0
+    : steps.filter((step) => step.isDone).length / steps.length;
+}
+
+export function getNextStep(task) {
+  return task.steps.find((step) => !step.isDone);
+}
+
+export const MIN_FLAGGED_ROLLOVER_COUNT = 2;
+
+export function isFlagged(task) {
+  return !task.isDone && task.rolloverCount >= MIN_FLAGGED_ROLLOVER_COUNT;
+}
+
+// "~" sorts after digits and "T": a date without a time is due at the end of its day.
+const getDeadlineSortKey = (task) => `${task.deadline ?? ""}~`;
+
+/** Orders tasks by deadline, those without one last, and then by creation time. */
+export function compareTasks(a, b) {
+  if (a.deadline === b.deadline)
+    return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+  return getDeadlineSortKey(a) < getDeadlineSortKey(b) ? -1 : 1;
+}

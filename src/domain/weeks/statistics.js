@@ -1,0 +1,3 @@
+export function computeWeekStatistics(snapshot) {
+  return { doneCount: snapshot.tasks.filter((task) => task.isDone).length };
+}
