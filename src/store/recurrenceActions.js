@@ -1,0 +1,3 @@
+export async function createNextOccurrence() {}
+
+export async function removeNextOccurrence() {}
