@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useApp, useAppStore } from "../../hooks/useApp";
+import { useTagsById } from "../../hooks/useTags";
+import { setTaskDone } from "../../store/taskActions";
+import { Chip } from "../common/Chip";
+import { TaskSuggestions } from "../task/TaskSuggestions";
+import { TaskCard } from "./TaskCard";
+import { useStyles } from "./BoardTaskCard.styles";
+
+export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
+  const styles = useStyles();
+  const app = useApp();
+  const navigation = useNavigation();
+  const tagsById = useTagsById();
+  const isNew = useAppStore("board", (state) =>
+    state.addedTaskIds.has(task.id),
+  );
+
+  function handleLongPress() {
+    app.services.haptics.playSelection();
+    onOpenMenu(task.id);
+  }
+
+  return (
+    <TaskCard
+      task={task}
+      tagsById={tagsById}
+      leadingChips={[
+        isNew && !task.isDone && (
+          <Chip key="new" label="New" tone="highlight" />
+        ),
+      ]}
+      onToggle={() => setTaskDone(app, task.id, !task.isDone)}
+      onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+      onLongPress={handleLongPress}
+    >
+      <TaskSuggestions task={task} style={styles.suggestions} />
+    </TaskCard>
+  );
+});

@@ -1,0 +1,148 @@
+import { memo, useCallback, useMemo, useState } from "react";
+import { View } from "react-native";
+import Animated, { LinearTransition } from "react-native-reanimated";
+import { ZONE_LABELS, Zone } from "../../domain/zones";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useTheme } from "../../hooks/useTheme";
+import { durations } from "../../theme";
+import { EmptyState } from "../common/EmptyState";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { useStyles } from "./ZonePage.styles";
+
+const EMPTY_ZONE_TEXTS = {
+  [Zone.CRITICAL]: {
+    title: "Nothing on fire",
+    message: "Urgent, important tasks will land here.",
+  },
+  [Zone.STRATEGIC]: {
+    title: "Room to grow",
+    message: "Capture something that would make next month easier.",
+  },
+  [Zone.DEMANDS]: {
+    title: "No one is waiting",
+    message: "Errands and small requests will land here.",
+  },
+  [Zone.DRAINS]: {
+    title: "No time drains",
+    message: "What you could happily skip lands here.",
+  },
+};
+
+const ROW_TRANSITION = LinearTransition.duration(durations.medium);
+
+/** A task that is still open in `previousTasks` stays among the open ones while its circle fills. */
+function buildRows(tasks, previousTasks, isDoneExpanded) {
+  const previousOpenIds = new Set(
+    previousTasks.filter((task) => !task.isDone).map((task) => task.id),
+  );
+  const isListedAsDone = (task) => task.isDone && !previousOpenIds.has(task.id);
+  const openTasks = tasks.filter((task) => !isListedAsDone(task));
+  const doneTasks = tasks.filter(isListedAsDone);
+
+  if (doneTasks.length === 0) return openTasks;
+  const toggleRow = {
+    id: "doneToggle",
+    doneCount: doneTasks.length,
+    isExpanded: isDoneExpanded,
+  };
+  return [...openTasks, toggleRow, ...(isDoneExpanded ? doneTasks : [])];
+}
+
+function DoneToggle({ doneCount, isExpanded, onChange }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={`${doneCount} done`}
+      aria-expanded={isExpanded}
+      onPress={() => onChange(!isExpanded)}
+      style={styles.doneToggle}
+    >
+      <Icon
+        name={isExpanded ? "chevron-down" : "chevron-right"}
+        size={16}
+        color="secondaryText"
+      />
+      <Text variant="callout" color="secondaryText">
+        {doneCount} done
+      </Text>
+    </Touchable>
+  );
+}
+
+function ZoneHeading({ zone }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="heading">
+        {ZONE_LABELS[zone].name}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {ZONE_LABELS[zone].description}
+      </Text>
+    </View>
+  );
+}
+
+/** The list of one zone's `tasks`, drawn by the stable function `renderTask`. */
+export const ZonePage = memo(function ZonePage({
+  zone,
+  tasks,
+  renderTask,
+  emptyText = EMPTY_ZONE_TEXTS[zone],
+  isDoneInitiallyExpanded = false,
+  ...listProps
+}) {
+  const styles = useStyles();
+  const { icon } = useTheme().zones[zone];
+  const [isDoneExpanded, setIsDoneExpanded] = useState(isDoneInitiallyExpanded);
+  const previousTasks = useDebouncedValue(
+    tasks,
+    durations.medium + durations.short,
+  );
+  const rows = useMemo(
+    () => buildRows(tasks, previousTasks, isDoneExpanded),
+    [tasks, previousTasks, isDoneExpanded],
+  );
+  const isAllDone = rows.length === 1 && rows[0].id === "doneToggle";
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.id === "doneToggle" ? (
+        <DoneToggle
+          doneCount={item.doneCount}
+          isExpanded={item.isExpanded}
+          onChange={setIsDoneExpanded}
+        />
+      ) : (
+        renderTask(item)
+      ),
+    [renderTask],
+  );
+
+  return (
+    <Animated.FlatList
+      data={rows}
+      renderItem={renderItem}
+      itemLayoutAnimation={ROW_TRANSITION}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<ZoneHeading zone={zone} />}
+      ListEmptyComponent={<EmptyState icon={icon} zone={zone} {...emptyText} />}
+      ListFooterComponent={
+        isAllDone ? (
+          <EmptyState
+            icon="check"
+            zone={zone}
+            title="All done here"
+            message="Nothing left in this zone."
+          />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+});

@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { createThemedStyles } from "../../hooks/useTheme";
+import { spacing } from "../../theme";
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  page: { height: "100%" },
+  matrix: { flex: 1, flexDirection: "row", flexWrap: "wrap" },
+  quadrant: {
+    width: "50%",
+    height: "50%",
+    paddingTop: spacing.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,15 @@
+import { createThemedStyles } from "../../hooks/useTheme";
+import { spacing } from "../../theme";
+
+export const useStyles = createThemedStyles(() => ({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
+  title: { marginTop: spacing.md },
+  message: { maxWidth: 300 },
+  actions: { maxWidth: "100%", gap: spacing.md, marginTop: spacing.lg },
+}));

@@ -1,0 +1,20 @@
+import { TextInput as NativeTextInput } from "react-native";
+import { useTheme } from "../../hooks/useTheme";
+import { useStyles } from "./TextInput.styles";
+
+/** An input with the theme's font and colors and no frame. */
+export function TextInput({ label, style, ...props }) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <NativeTextInput
+      aria-label={label}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.highlight}
+      keyboardAppearance={isDark ? "dark" : "light"}
+      style={[styles.input, props.multiline && styles.multiline, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function CoverageCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TagFilterButton() {
+  return null;
+}

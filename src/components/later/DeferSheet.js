@@ -1,0 +1,3 @@
+export function DeferSheet() {
+  return null;
+}

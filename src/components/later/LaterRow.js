@@ -1,0 +1,3 @@
+export function LaterRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemainingUsesNote() {
+  return null;
+}

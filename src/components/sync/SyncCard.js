@@ -1,0 +1,3 @@
+export function SyncCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaskSuggestions() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WrapUpInvitation() {
+  return null;
+}

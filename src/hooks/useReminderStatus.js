@@ -1,0 +1,4 @@
+/** Returns "on", "off" or "denied". */
+export function useReminderStatus() {
+  return "off";
+}

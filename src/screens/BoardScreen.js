@@ -1,0 +1,90 @@
+import { useCallback, useMemo, useState } from "react";
+import { View } from "react-native";
+import { BoardHeader } from "../components/board/BoardHeader";
+import { BoardTaskCard } from "../components/board/BoardTaskCard";
+import { BoardToolbar } from "../components/board/BoardToolbar";
+import { CaptureBar } from "../components/board/CaptureBar";
+import { EmptyBoard } from "../components/board/EmptyBoard";
+import { TaskMenu } from "../components/board/TaskMenu";
+import { ZonePage } from "../components/board/ZonePage";
+import { ZonePager } from "../components/board/ZonePager";
+import { ZoneTiles } from "../components/board/ZoneTiles";
+import { OfflineBanner } from "../components/common/OfflineBanner";
+import { Screen } from "../components/common/Screen";
+import { CoverageCard } from "../components/filter/CoverageCard";
+import { WrapUpInvitation } from "../components/wrapUp/WrapUpInvitation";
+import { groupTasksByZone } from "../domain/board";
+import { mapZones } from "../domain/zones";
+import { useApp, useAppStore } from "../hooks/useApp";
+import { useSyncRefreshControl } from "../hooks/useSyncRefreshControl";
+import { useFilteredBoardTasks } from "../hooks/useTasks";
+import { selectZone } from "../store/boardStore";
+import { useStyles } from "./BoardScreen.styles";
+
+export function BoardScreen() {
+  const styles = useStyles();
+  const app = useApp();
+  const tasks = useFilteredBoardTasks();
+  const selectedZone = useAppStore("board", (state) => state.selectedZone);
+  const addedTaskIds = useAppStore("board", (state) => state.addedTaskIds);
+  const isFiltered = useAppStore(
+    "board",
+    (state) => state.filterTagId !== null,
+  );
+  const refreshControl = useSyncRefreshControl();
+  const [menuTaskId, setMenuTaskId] = useState(null);
+
+  const isEmpty = tasks.length === 0 && !isFiltered;
+  const groups = useMemo(() => groupTasksByZone(tasks), [tasks]);
+  const addedCounts = mapZones(
+    (zone) =>
+      groups[zone].tasks.filter((task) => addedTaskIds.has(task.id)).length,
+  );
+
+  const handleSelectZone = useCallback((zone) => selectZone(app, zone), [app]);
+  const renderTask = useCallback(
+    (task) => <BoardTaskCard task={task} onOpenMenu={setMenuTaskId} />,
+    [],
+  );
+  const renderPage = (zone) => (
+    <ZonePage
+      zone={zone}
+      tasks={groups[zone].tasks}
+      renderTask={renderTask}
+      refreshControl={refreshControl}
+    />
+  );
+
+  return (
+    <Screen isFullWidth>
+      <BoardHeader />
+      <View style={styles.controls}>
+        <ZoneTiles
+          groups={groups}
+          addedCounts={addedCounts}
+          selectedZone={isEmpty ? null : selectedZone}
+          onSelect={handleSelectZone}
+        />
+        {!isEmpty && <BoardToolbar />}
+        <OfflineBanner />
+        <WrapUpInvitation />
+        {isFiltered && <CoverageCard tasks={tasks} />}
+      </View>
+      {isEmpty ? (
+        <EmptyBoard refreshControl={refreshControl} />
+      ) : (
+        <>
+          <ZonePager
+            selectedZone={selectedZone}
+            onSelect={handleSelectZone}
+            renderPage={renderPage}
+          />
+          <CaptureBar />
+        </>
+      )}
+      {menuTaskId && (
+        <TaskMenu taskId={menuTaskId} onClose={() => setMenuTaskId(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function ClosedWeekScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LaterScreen() {
+  return null;
+}

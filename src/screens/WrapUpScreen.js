@@ -1,0 +1,3 @@
+export function WrapUpScreen() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import {
+  createTestApp,
+  restartTestApp,
+} from "../../../dev/testing/createTestApp";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { seedTasks } from "../../../dev/testing/seedTasks";
+import * as taskSummaryModule from "../../components/task/TaskSummary";
+
+async function renderBoard(tasks) {
+  const seededApp = await createTestApp();
+  await seedTasks(seededApp, tasks);
+  const app = await restartTestApp(seededApp);
+  await renderApp(app);
+  return app;
+}
+
+test("counts a completed task in its zone's tile", async () => {
+  await renderBoard([
+    { title: "Pay rent", zone: 1 },
+    { title: "File taxes", zone: 1 },
+  ]);
+
+  await userEvent.press(screen.getByRole("checkbox", { name: "Pay rent" }));
+
+  expect(
+    await screen.findByRole("tab", { name: "Critical, 1 of 2 done" }),
+  ).toBeOnTheScreen();
+});
+
+test("completing a task renders no other card", async () => {
+  const summarySpy = jest.spyOn(taskSummaryModule, "TaskSummary");
+  await renderBoard([
+    { title: "Pay rent", zone: 1 },
+    { title: "File taxes", zone: 1 },
+    { title: "Learn Spanish", zone: 2 },
+  ]);
+  summarySpy.mockClear();
+
+  await userEvent.press(screen.getByRole("checkbox", { name: "Pay rent" }));
+  await screen.findByRole("button", { name: "1 done" });
+
+  expect(summarySpy.mock.calls.map(([props]) => props.task.title)).toEqual([
+    "Pay rent",
+  ]);
+});
+
+test("opens on the first zone that has an open task", async () => {
+  await renderBoard([
+    { title: "Pay rent", zone: 1, isDone: true },
+    { title: "Buy milk", zone: 3 },
+  ]);
+
+  expect(screen.getByRole("tab", { name: /^Demands/ })).toBeSelected();
+});
+
+test("Android's back button closes the open sheet", async () => {
+  const app = await renderBoard([]);
+  await userEvent.press(screen.getByRole("button", { name: "More" }));
+
+  act(() => app.services.lifecycle.pressBackButton());
+
+  expect(
+    screen.queryByRole("button", { name: "Analytics" }),
+  ).not.toBeOnTheScreen();
+});
