@@ -1,4 +1,4 @@
-"""Creates the development database if it is missing, and applies the migrations."""
+"""Creates the database if it is missing and applies the migrations. --recreate drops it first."""
 
 import sys
 from pathlib import Path
@@ -40,8 +40,11 @@ def drop_database(database_url: str) -> None:
 
 
 def main() -> None:
+    database_url = DevSettings().database_url
     try:
-        prepare_database(DevSettings().database_url)
+        if "--recreate" in sys.argv:
+            drop_database(database_url)
+        prepare_database(database_url)
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
         sys.exit(

@@ -1,0 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useApp } from "../../src/hooks/useApp";
+import { loadGeneratedAccount, loadSampleAccount } from "../sampleAccount";
+import { seedTasks } from "../testing/seedTasks";
+
+/** Exposes `globalThis.quadrille`, through which browser tests and benchmarks arrange data. */
+export function AutomationBridge() {
+  const app = useApp();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    globalThis.quadrille = {
+      app,
+      navigation,
+      seedTasks: (tasks) => seedTasks(app, tasks),
+      loadSampleAccount: () => loadSampleAccount(app),
+      loadGeneratedAccount: (options) => loadGeneratedAccount(app, options),
+    };
+  }, [app, navigation]);
+
+  return null;
+}

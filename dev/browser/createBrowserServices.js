@@ -1,0 +1,32 @@
+import { createFakeNotifier } from "../fakes/notifier";
+import { backupFiles } from "./backupFiles";
+import { DateTimeInput } from "./DateTimeInput";
+import { photoStorage } from "./photoStorage";
+import { showSharePreview } from "./SharePreview";
+import { tokenStorage } from "./tokenStorage";
+
+/** Replaces the device services that a browser lacks. */
+export function createBrowserServices(deviceServices) {
+  const { lifecycle, locale, textSharing } = deviceServices;
+  return {
+    ...deviceServices,
+    localeWeekStartsOn:
+      (new Intl.Locale(locale).getWeekInfo?.().firstDay ?? 1) % 7,
+    openSystemSettings: async () =>
+      showSharePreview({
+        title: "System settings",
+        text: "On a phone, this opens Quadrille’s page in the system settings.",
+      }),
+    setNativeAppearance: () => {},
+    DateTimePicker: DateTimeInput,
+    backupFiles,
+    lifecycle: { ...lifecycle, addBackButtonHandler: () => () => {} },
+    notifier: createFakeNotifier(),
+    photoStorage,
+    textSharing: {
+      ...textSharing,
+      shareText: async (content) => showSharePreview(content),
+    },
+    tokenStorage,
+  };
+}

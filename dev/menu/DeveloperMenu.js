@@ -1,0 +1,3 @@
+export function DeveloperMenu() {
+  return null;
+}

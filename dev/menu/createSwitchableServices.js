@@ -1,0 +1,3 @@
+export function createSwitchableServices(services) {
+  return services;
+}

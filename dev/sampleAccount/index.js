@@ -1,0 +1,3 @@
+export async function loadSampleAccount() {}
+
+export async function loadGeneratedAccount() {}

@@ -1,0 +1,48 @@
+import { join } from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as baseTest, expect } from "../support/fixtures";
+
+const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
+const RENDER_DELAY_MS = 300;
+
+/** Gives the page the safe-area insets of the project's device. */
+export const test = baseTest.extend({
+  page: async ({ page, context }, runTest, { project }) => {
+    const session = await context.newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: project.metadata.insets,
+    });
+    await runTest(page);
+  },
+});
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
+    );
+}
+
+/** Saves the current state in light and dark, and checks each with axe. */
+export async function saveScreenshots(page, name) {
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({
+      path: join(
+        OUTPUT_DIRECTORY,
+        test.info().project.name,
+        `${name}-${colorScheme}.png`,
+      ),
+    });
+    expect
+      .soft(await findSeriousViolations(page), `${name} (${colorScheme})`)
+      .toEqual([]);
+  }
+}
+
+export { expect };
