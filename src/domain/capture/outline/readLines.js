@@ -1,0 +1,88 @@
+import {
+  collapseWhitespace,
+  joinParts,
+  removeInvisibleCharacters,
+} from "../strings";
+import { removeBold, removeBullet } from "./readMarks";
+
+const TAB_WIDTH = 4;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const UNDERLINE = /^(?:[-=]{2,}|[—–─═]{2,})$/;
+const CONTENT_CHARACTER = /[^\s\-=_*~#`|:+.,;•—–─═]/;
+
+const CLOCK = "\\d\\d?[:.]\\d\\d(?::\\d\\d)?(?: ?[AaPp]\\.?[Mm]\\.?)?";
+const DATE = "\\d{1,4}[/.-]\\d\\d?(?:[/.-]\\d{2,4})?";
+const SENDER = "[^:]{1,30}";
+const CHAT_PREFIX = new RegExp(
+  `^(?:${[
+    `\\[(?:${DATE},? ${CLOCK}|${CLOCK}(?:, ${DATE})?)\\] ${SENDER}:(?: |$)`,
+    `${DATE},? ${CLOCK} - ${SENDER}: `,
+    `${SENDER}, \\[${DATE},? ${CLOCK}\\]:?$`,
+    `${SENDER} — (?:Today at|Yesterday at|${DATE},?) ${CLOCK}$`,
+    `[A-Z][\\w.]+(?: [A-Z][\\w.]+)? \\[${CLOCK}\\](?:: |$)`,
+  ].join("|")})`,
+);
+// Two spaces separate the sender from the time, so this is tested before whitespace is collapsed.
+const SLACK_SENDER_LINE = new RegExp(`^[A-Z][a-z]+ [A-Z][a-z]+\\s{2}${CLOCK}$`);
+
+function measureIndent(rawText) {
+  const [whitespace] = /^\s*/.exec(rawText);
+  return whitespace.replace(/[\t\u3000]/g, " ".repeat(TAB_WIDTH)).length;
+}
+
+function readLine(rawText) {
+  const fullText = collapseWhitespace(rawText);
+  const chatPrefix = SLACK_SENDER_LINE.test(rawText.trim())
+    ? fullText
+    : (CHAT_PREFIX.exec(fullText)?.[0] ?? "");
+  const message = fullText.slice(chatPrefix.length);
+  const bulletedText = removeBold(message);
+  const text = removeBullet(bulletedText);
+  return {
+    rawText,
+    text,
+    indent: measureIndent(rawText),
+    hasBullet: text !== bulletedText,
+    isBold: message === `**${bulletedText}**`,
+    note: chatPrefix.trim() || null,
+  };
+}
+
+/**
+ * Returns the lines of `text` that have content, as `{ rawText, text, indent, hasBullet, isBold,
+ * isUnderlined, followsBlankLine, note }`. `note` is the sender and timestamp of a chat message.
+ */
+export function readLines(text) {
+  const lines = [];
+  let followsBlankLine = true;
+  let senderLine = null;
+  for (const rawText of removeInvisibleCharacters(text).split(LINE_BREAK)) {
+    const line = readLine(rawText);
+    if (CONTENT_CHARACTER.test(line.text)) {
+      lines.push({
+        ...line,
+        followsBlankLine,
+        isUnderlined: false,
+        note: joinParts([senderLine?.note, line.note], "\n"),
+      });
+      followsBlankLine = false;
+      senderLine = null;
+    } else if (line.note) {
+      senderLine = {
+        ...line,
+        note: joinParts([senderLine?.note, line.note], " "),
+      };
+    } else {
+      if (!followsBlankLine && UNDERLINE.test(rawText.trim()))
+        lines.at(-1).isUnderlined = true;
+      followsBlankLine = true;
+    }
+  }
+  // With no message after it, the line was not a sender.
+  return senderLine
+    ? [
+        ...lines,
+        { ...senderLine, text: senderLine.note, note: null, followsBlankLine },
+      ]
+    : lines;
+}

@@ -1,0 +1,175 @@
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isExists } from "date-fns/isExists";
+
+import { createParser, Requires } from "./createParser";
+import {
+  DAY_NUMBER,
+  DIGIT_ORDINAL,
+  MERIDIEM,
+  MONTH,
+  ORDINAL,
+  parseMonthIndex,
+  parseNumber,
+  parseWeekday,
+  WEEKDAY,
+  WORD_ORDINAL,
+} from "./patterns";
+
+// A date without a year that passed longer ago than this means next year.
+const MAX_OVERDUE_DAYS = 45;
+const YEAR = "20\\d\\d";
+const DAY = `(?:${ORDINAL}|${DAY_NUMBER})`;
+const NOT_A_TIME = `(?! ?${MERIDIEM}(?![a-z])|[:.]\\d)`;
+const RANGE_END = `[-–]${DAY}| ?[-–] ?${MONTH} ${DAY}`;
+// A year outside `YEAR` is matched so that "July 4, 1776" is rejected as a whole.
+const OPTIONAL_YEAR = "(?:,? ((?:1[4-9]|20)\\d\\d)(?! words))?";
+// In "quiz 2 Feb 20" the day follows the month, and in "2 may be late" there is no month.
+const NO_DAY_OR_VERB = `(?!\\.? ${DAY}\\b${NOT_A_TIME}| (?:be|have|need|not)\\b)`;
+const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+const NUMERIC_IDIOM = /^(?:24\/7|7\/11|9\/11)$/;
+
+const sampleDatesByLocale = new Map();
+
+/** Returns November 22 in the numeric format of `locale`: "11/22", "22/11" or "22.11.". */
+function formatSampleDate(locale) {
+  if (!sampleDatesByLocale.has(locale)) {
+    const sample = new Date(2000, 10, 22).toLocaleDateString(locale, {
+      month: "numeric",
+      day: "numeric",
+    });
+    sampleDatesByLocale.set(locale, sample);
+  }
+  return sampleDatesByLocale.get(locale);
+}
+
+/** Returns the date, or null if it does not exist or `yearText` is before last year. */
+function createDate(yearText, monthIndex, day, now) {
+  const currentYear = now.getFullYear();
+  const hasPassed =
+    differenceInCalendarDays(now, new Date(currentYear, monthIndex, day)) >
+    MAX_OVERDUE_DAYS;
+  const impliedYear = hasPassed ? currentYear + 1 : currentYear;
+  const year = yearText ? Number(yearText.padStart(4, "20")) : impliedYear;
+  return year >= currentYear - 1 && isExists(year, monthIndex, day)
+    ? new Date(year, monthIndex, day)
+    : null;
+}
+
+/** Reads the numbers in the order of `locale`, or in the other order if only that is a date. */
+function createNumericDate([, first, second, year], { now, locale }) {
+  const monthFirstDate = createDate(year, first - 1, Number(second), now);
+  const dayFirstDate = createDate(year, second - 1, Number(first), now);
+  const isMonthFirst = formatSampleDate(locale).startsWith("11");
+  return isMonthFirst
+    ? (monthFirstDate ?? dayFirstDate)
+    : (dayFirstDate ?? monthFirstDate);
+}
+
+/** Returns the first date on or after `now` whose day of the month is `day`. */
+function getNextDayOfMonth(now, day) {
+  const month = addMonths(now, day < now.getDate() ? 1 : 0);
+  const monthOffset = isExists(month.getFullYear(), month.getMonth(), day)
+    ? 0
+    : 1;
+  return new Date(month.getFullYear(), month.getMonth() + monthOffset, day);
+}
+
+function readMonthNameDate({ year, month, day, rangeEnd }, now) {
+  const date = createDate(year, parseMonthIndex(month), parseNumber(day), now);
+  // "Call Jan first" names a person.
+  const requires = /^first$/i.test(day)
+    ? Requires.PREPOSITION
+    : Requires.ADVERBIAL_POSITION;
+  return date && { requires, date, keepInTitle: Boolean(rangeEnd) };
+}
+
+function getSlashDateRequirement(text) {
+  if (NUMERIC_IDIOM.test(text)) return Requires.DUE_KEYWORD;
+  return FRACTION.test(text) ? Requires.CLAUSE_END : Requires.CLAUSE_EDGE;
+}
+
+/** Dotted numbers are versions or decimals, unless the year or the locale shows a date. */
+function getDottedDateRequirement([text, , , year], locale) {
+  if (year?.length === 4) return Requires.ADVERBIAL_POSITION;
+  const hasTwoDots = Boolean(year) || text.endsWith(".");
+  if (formatSampleDate(locale).includes("."))
+    return hasTwoDots ? Requires.NOTHING : Requires.DUE_KEYWORD;
+  return hasTwoDots ? Requires.DUE_KEYWORD : null;
+}
+
+export const calendarDateParsers = [
+  createParser(
+    `(${MONTH})\\.? ?(?:the )?(${DAY})${NOT_A_TIME}(${RANGE_END})?${OPTIONAL_YEAR}`,
+    ([, month, day, rangeEnd, year], { now }) =>
+      readMonthNameDate({ year, month, day, rangeEnd }, now),
+  ),
+  createParser(
+    `(?:the )?(${DIGIT_ORDINAL}|${DAY_NUMBER}|${WORD_ORDINAL}(?= of))([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_DAY_OR_VERB}(?:-(${YEAR}|\\d\\d)|${OPTIONAL_YEAR})`,
+    ([, day, rangeEnd, month, hyphenatedYear, year], { now }) =>
+      readMonthNameDate(
+        { year: hyphenatedYear ?? year, month, day, rangeEnd },
+        now,
+      ),
+  ),
+  createParser(
+    `(${YEAR})[-/.](\\d\\d?)[-/.](\\d\\d?)(?:[T ]00:00:00|T([01]\\d|2[0-3]):([0-5]\\d)(?::\\d\\d)?)?`,
+    ([, year, month, day, hour, minute], { now }) => {
+      const date = createDate(year, month - 1, Number(day), now);
+      const time = hour && {
+        hour: Number(hour),
+        minute: Number(minute),
+        meridiem: Math.floor(hour / 12),
+      };
+      return date && { requires: Requires.ADVERBIAL_POSITION, date, ...time };
+    },
+  ),
+  createParser(
+    `(\\d\\d?)/(\\d\\d?)(?:/(${YEAR}|\\d\\d))?`,
+    (match, options) => {
+      const date = createNumericDate(match, options);
+      return date && { requires: getSlashDateRequirement(match[0]), date };
+    },
+  ),
+  createParser(`(\\d\\d?)-(\\d\\d?)-(${YEAR}|\\d\\d)`, (match, options) => {
+    const date = createNumericDate(match, options);
+    return (
+      date && {
+        requires:
+          match[3].length === 4 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION,
+        date,
+      }
+    );
+  }),
+  createParser(
+    `(\\d\\d?)\\.(\\d\\d?)(?:\\.(${YEAR}|\\d\\d)?)?`,
+    (match, options) => {
+      const date = createNumericDate(match, options);
+      const requires = getDottedDateRequirement(match, options.locale);
+      return date && requires && { requires, date };
+    },
+  ),
+  createParser(
+    `(?:(?:the )?(${DIGIT_ORDINAL})|the (${WORD_ORDINAL}))(?: of (the|this|next) month)?`,
+    ([, digits, word, month], { now }) => {
+      const startDate =
+        month === "next"
+          ? new Date(now.getFullYear(), now.getMonth() + 1)
+          : now;
+      return {
+        requires: digits ? Requires.CLAUSE_END : Requires.PREPOSITION,
+        date: getNextDayOfMonth(startDate, parseNumber(digits ?? word)),
+      };
+    },
+  ),
+  // A bare number after a weekday is a day of the month only if the two agree.
+  createParser(
+    `(${WEEKDAY}) (${DAY_NUMBER})${NOT_A_TIME}(?![/-]|\\.? ${MONTH}\\b)`,
+    ([, name, day], { now }) => {
+      const date = getNextDayOfMonth(now, Number(day));
+      return date.getDay() === parseWeekday(name)
+        ? { requires: Requires.CLAUSE_EDGE, date }
+        : null;
+    },
+  ),
+];

@@ -1,0 +1,44 @@
+/** Result tags that name the context in which a phrase counts as a deadline. */
+export const Requires = {
+  NOTHING: "requires/nothing",
+  // Any position except as a noun's modifier: "plan Sunday lunch".
+  ADVERBIAL_POSITION: "requires/adverbialPosition",
+  CLAUSE_EDGE: "requires/clauseEdge",
+  CLAUSE_END: "requires/clauseEnd",
+  PREPOSITION: "requires/preposition",
+  DUE_KEYWORD: "requires/dueKeyword",
+  ADJACENT_PHRASE: "requires/adjacentPhrase",
+};
+
+/** The tag of a phrase that says more than the deadline stores, such as a date range. */
+export const KEEP_IN_TITLE = "keepInTitle";
+
+/**
+ * Returns a chrono parser for the case-insensitive pattern `source`.
+ *
+ * `readMatch(match, options)` returns null or `{ requires, date, keepInTitle, ...components }`, with
+ * chrono's component names. `options` is `{ now, locale, weekStartsOn }`.
+ */
+export function createParser(source, readMatch) {
+  const pattern = new RegExp(`\\b(?:${source})(?![a-z\\d])`, "i");
+  return {
+    pattern: () => pattern,
+    extract(context, match) {
+      const value = readMatch(match, context.option);
+      if (!value) return null;
+      const { requires, date, keepInTitle, ...components } = value;
+      const dateComponents = date && {
+        year: date.getFullYear(),
+        month: date.getMonth() + 1,
+        day: date.getDate(),
+      };
+      const start = context.createParsingComponents({
+        ...dateComponents,
+        ...components,
+      });
+      return start.addTags(
+        keepInTitle ? [requires, KEEP_IN_TITLE] : [requires],
+      );
+    },
+  };
+}

@@ -1,0 +1,245 @@
+import { splitWords } from "../strings";
+import {
+  CLAUSE_CONNECTORS,
+  COUNTED_NOUNS,
+  NON_DATE_WORD_PAIRS,
+  NON_DEADLINE_PREFIXES,
+  NUMBER_LABELS,
+  TIME_ZONES,
+} from "../words/dates";
+import { KEEP_IN_TITLE, Requires } from "./createParser";
+import { readSurroundings } from "./readSurroundings";
+
+// Characters that join a phrase to a longer token: a URL, a file name, a price or a range.
+const JOINED_BEFORE = /(?:[a-z\dÀ-ž/\\_#$€£=~+]|\S[-–.@]|\d[:,])$/i;
+const JOINED_AFTER = /^(?:[À-ž/\\_%"”=~+°]|[-–.@][a-z\d]|[:,]\d)/i;
+const PHRASE_GAP =
+  /^[,.]? ?(?:\(|[-–—@] ?|(?:at|on|by|before|around|from) )?$/i;
+const COMPONENT_NAMES = [
+  "year",
+  "month",
+  "day",
+  "weekday",
+  "hour",
+  "minute",
+  "meridiem",
+];
+
+export function getEndIndex(result) {
+  return result.index + result.text.length;
+}
+
+function getRequirement(result) {
+  const tags = result.tags();
+  return Object.values(Requires).find((tag) => tags.has(tag));
+}
+
+function isWholeToken(text, result) {
+  const endIndex = getEndIndex(result);
+  const before = text.slice(Math.max(0, result.index - 2), result.index);
+  return (
+    !JOINED_BEFORE.test(before) &&
+    !JOINED_AFTER.test(text.slice(endIndex, endIndex + 2))
+  );
+}
+
+function hasOtherMeaning(text, result) {
+  const { previousWord, nextWord } = readSurroundings(
+    text,
+    result.index,
+    getEndIndex(result),
+  );
+  const words = splitWords(result.text);
+  const isOnlyNumbers = !/[a-z]|\d{4}/i.test(result.text);
+  const endsWithNumber =
+    /\d(?:st|nd|rd|th)?$/i.test(result.text) && !/:|\d{4}/.test(result.text);
+  const isLeadingDate =
+    result.index === 0 && /^[a-z]{3}/i.test(result.text) && words[0] !== "the";
+  return (
+    NON_DATE_WORD_PAIRS.has(`${previousWord} ${words[0]}`) ||
+    NON_DATE_WORD_PAIRS.has(`${words.at(-1)} ${nextWord}`) ||
+    (isOnlyNumbers && NUMBER_LABELS.has(previousWord)) ||
+    (endsWithNumber && !isLeadingDate && COUNTED_NOUNS.has(nextWord))
+  );
+}
+
+function removeNonDates({ text }, results) {
+  return results.filter(
+    (result) => isWholeToken(text, result) && !hasOtherMeaning(text, result),
+  );
+}
+
+/** Of two overlapping results, keeps the longer one. */
+function removeOverlaps(context, results) {
+  const keptResults = [];
+  for (const result of results) {
+    const previous = keptResults.at(-1);
+    if (!previous || result.index >= getEndIndex(previous))
+      keptResults.push(result);
+    else if (result.text.length > previous.text.length)
+      keptResults[keptResults.length - 1] = result;
+  }
+  return keptResults;
+}
+
+function canMerge(text, first, second) {
+  const haveBoth = (component) =>
+    first.start.isCertain(component) && second.start.isCertain(component);
+  const hasOneWeekday =
+    first.start.isCertain("weekday") !== second.start.isCertain("weekday");
+  return (
+    PHRASE_GAP.test(text.slice(getEndIndex(first), second.index)) &&
+    !haveBoth("hour") &&
+    (!haveBoth("day") || hasOneWeekday)
+  );
+}
+
+function getMergedRequirement(results) {
+  const requirements = results
+    .filter(
+      (result) =>
+        result.start.isCertain("hour") ||
+        getRequirement(result) !== Requires.ADJACENT_PHRASE,
+    )
+    .map(getRequirement);
+  // A part of the day alone confirms nothing: "Saturday night fever".
+  if (requirements.length === 0) return Requires.ADJACENT_PHRASE;
+  return requirements.length === 2 || requirements[0] === Requires.NOTHING
+    ? Requires.NOTHING
+    : Requires.ADVERBIAL_POSITION;
+}
+
+function mergeResults(context, first, second) {
+  const gap = context.text.slice(getEndIndex(first), second.index);
+  const closesBracket =
+    gap.includes("(") && context.text[getEndIndex(second)] === ")";
+  // In "Fri 31st" the date comes from "31st"; the weekday is kept to detect a mismatch.
+  const sources = first.start.isCertain("weekday")
+    ? [second, first]
+    : [first, second];
+  const components = {};
+  for (const name of COMPONENT_NAMES) {
+    const source = sources.find(({ start }) => start.isCertain(name));
+    if (source) components[name] = source.start.get(name);
+  }
+  const merged = context.createParsingResult(
+    first.index,
+    getEndIndex(second) + (closesBracket ? 1 : 0),
+    components,
+  );
+  if (sources.some((result) => result.tags().has(KEEP_IN_TITLE)))
+    merged.addTag(KEEP_IN_TITLE);
+  return merged.addTag(getMergedRequirement(sources));
+}
+
+function mergeAdjacentResults(context, results) {
+  const mergedResults = [];
+  for (const result of results) {
+    const previous = mergedResults.at(-1);
+    if (previous && canMerge(context.text, previous, result))
+      mergedResults[mergedResults.length - 1] = mergeResults(
+        context,
+        previous,
+        result,
+      );
+    else mergedResults.push(result);
+  }
+  return mergedResults;
+}
+
+function meetsRequirement(requirement, surroundings) {
+  const {
+    preposition,
+    previousWord,
+    hasDueKeyword,
+    isClauseStart,
+    isClauseEnd,
+    isDirectObject,
+  } = surroundings;
+  switch (requirement) {
+    case Requires.NOTHING:
+      return true;
+    case Requires.ADVERBIAL_POSITION:
+      return (
+        isClauseEnd ||
+        preposition !== null ||
+        !(isDirectObject || CLAUSE_CONNECTORS.has(previousWord))
+      );
+    case Requires.CLAUSE_EDGE:
+      return (
+        isClauseStart || isClauseEnd || hasDueKeyword || preposition === "at"
+      );
+    case Requires.CLAUSE_END:
+      return isClauseEnd;
+    case Requires.PREPOSITION:
+      return isClauseEnd && preposition !== null;
+    case Requires.DUE_KEYWORD:
+      return isClauseEnd && hasDueKeyword;
+    default:
+      return false;
+  }
+}
+
+/** Drops the results that their context does not mark as deadlines, unless `isKnownSchedule`. */
+function removeNonDeadlines({ text, option }, results) {
+  if (option.isKnownSchedule)
+    return results.filter(
+      (result) =>
+        result.start.isCertain("hour") ||
+        getRequirement(result) !== Requires.ADJACENT_PHRASE,
+    );
+  return results.filter((result) => {
+    const surroundings = readSurroundings(
+      text,
+      result.index,
+      getEndIndex(result),
+    );
+    const { preposition, previousWord, isPossessive, hasDueKeyword } =
+      surroundings;
+    // "For Friday's meeting" and "before the March 3 launch" date the task.
+    const isPreparation =
+      hasDueKeyword || Boolean(preposition?.startsWith("for"));
+    if (
+      NON_DEADLINE_PREFIXES.has(previousWord) &&
+      !isPreparation &&
+      !preposition?.startsWith("starting")
+    )
+      return false;
+    if (
+      isPossessive &&
+      !isPreparation &&
+      !/^(?:tomorrow|tonight)/i.test(result.text)
+    )
+      return false;
+    return meetsRequirement(getRequirement(result), surroundings);
+  });
+}
+
+/** Returns whether removing `result` from `text` would change what the title says. */
+export function isPartOfTitle(text, result) {
+  const {
+    preposition,
+    previousWord,
+    nextWord,
+    isPossessive,
+    isClauseEnd,
+    isDirectObject,
+  } = readSurroundings(text, result.index, getEndIndex(result));
+  const isModifier =
+    !isClauseEnd && /^(?:for|before)|the$/.test(preposition ?? "");
+  return (
+    result.tags().has(KEEP_IN_TITLE) ||
+    isPossessive ||
+    isModifier ||
+    (isDirectObject && previousWord === "plan") ||
+    preposition === "until" ||
+    (result.start.isCertain("hour") && TIME_ZONES.has(nextWord))
+  );
+}
+
+export const refiners = [
+  removeNonDates,
+  removeOverlaps,
+  mergeAdjacentResults,
+  removeNonDeadlines,
+].map((refine) => ({ refine }));

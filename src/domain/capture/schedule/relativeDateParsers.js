@@ -1,0 +1,195 @@
+import { parseDate } from "chrono-node/en";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { addWeeks } from "date-fns/addWeeks";
+import { isWeekend } from "date-fns/isWeekend";
+import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
+import { lastDayOfQuarter } from "date-fns/lastDayOfQuarter";
+import { lastDayOfWeek } from "date-fns/lastDayOfWeek";
+import { lastDayOfYear } from "date-fns/lastDayOfYear";
+import { nextDay } from "date-fns/nextDay";
+import { previousDay } from "date-fns/previousDay";
+import { setDay } from "date-fns/setDay";
+
+import {
+  AMBIGUOUS_WEEKDAYS,
+  END_OF_DAY_PHRASES,
+  TODAY_PHRASES,
+  TOMORROW_PHRASES,
+} from "../words/dates";
+import { createAlternation } from "../words/wordList";
+import { createParser, Requires } from "./createParser";
+import {
+  MONTH,
+  NUMBER_WORD,
+  parseMonthIndex,
+  parseWeekday,
+  WEEKDAY,
+} from "./patterns";
+
+const FRIDAY = 5;
+const SATURDAY = 6;
+const TOMORROW = createAlternation(TOMORROW_PHRASES);
+const END_OF = "(?:the )?end[ -]of[ -](?:the |this )?";
+const COUNT = `(?:\\d{1,3}|a couple of|an?|${NUMBER_WORD})`;
+const DAY_SPAN = `${COUNT} (?:day|week|month)s?`;
+
+function getWeekdayOnOrAfter(date, weekday) {
+  return date.getDay() === weekday ? date : nextDay(date, weekday);
+}
+
+function getWeekdayOfNextWeek({ now, weekStartsOn }, weekday) {
+  return setDay(addWeeks(now, 1), weekday, { weekStartsOn });
+}
+
+/** Returns this week's Friday, or the week's last day once Friday has passed. */
+function getEndOfWeek({ now, weekStartsOn }) {
+  const friday = setDay(now, FRIDAY, { weekStartsOn });
+  return friday < now ? lastDayOfWeek(now, { weekStartsOn }) : friday;
+}
+
+function getWeekend({ now }) {
+  return isWeekend(now) ? now : nextDay(now, SATURDAY);
+}
+
+function getNextMonthEnd(now, monthIndex) {
+  return lastDayOfMonth(
+    addMonths(now, (monthIndex - now.getMonth() + 12) % 12),
+  );
+}
+
+/** Rows of `[source, requires, getDate(options, match)]`. */
+const RELATIVE_PHRASES = [
+  [createAlternation(TODAY_PHRASES), Requires.NOTHING, ({ now }) => now],
+  [TOMORROW, Requires.NOTHING, ({ now }) => addDays(now, 1)],
+  [
+    `(?:the )?day after ${TOMORROW}`,
+    Requires.CLAUSE_END,
+    ({ now }) => addDays(now, 2),
+  ],
+  ["yesterday", Requires.DUE_KEYWORD, ({ now }) => addDays(now, -1)],
+  [
+    `last (${WEEKDAY})`,
+    Requires.DUE_KEYWORD,
+    ({ now }, [, name]) => previousDay(now, parseWeekday(name)),
+  ],
+  [
+    `(?:this coming|this|coming) (${WEEKDAY})`,
+    Requires.ADVERBIAL_POSITION,
+    ({ now }, [, name]) => getWeekdayOnOrAfter(now, parseWeekday(name)),
+  ],
+  [
+    `next (?:week,? (?:on )?)?(${WEEKDAY})|(${WEEKDAY}) (?:of )?next week`,
+    Requires.ADVERBIAL_POSITION,
+    (options, match) =>
+      getWeekdayOfNextWeek(options, parseWeekday(match[1] ?? match[2])),
+  ],
+  [
+    `a week (?:from|on) (${WEEKDAY})`,
+    Requires.NOTHING,
+    ({ now }, [, name]) =>
+      addWeeks(getWeekdayOnOrAfter(now, parseWeekday(name)), 1),
+  ],
+  [`a week from ${TOMORROW}`, Requires.NOTHING, ({ now }) => addDays(now, 8)],
+  [
+    `${END_OF}week|eow|(?:later |sometime )?this week`,
+    Requires.ADVERBIAL_POSITION,
+    getEndOfWeek,
+  ],
+  [
+    `${END_OF}next week`,
+    Requires.NOTHING,
+    (options) => getWeekdayOfNextWeek(options, FRIDAY),
+  ],
+  [
+    `${END_OF}month|eom|(?:later |sometime )?this month`,
+    Requires.CLAUSE_END,
+    ({ now }) => lastDayOfMonth(now),
+  ],
+  ["month[ -]end", Requires.PREPOSITION, ({ now }) => lastDayOfMonth(now)],
+  [
+    `${END_OF}next month`,
+    Requires.NOTHING,
+    ({ now }) => lastDayOfMonth(addMonths(now, 1)),
+  ],
+  [
+    `${END_OF}(${MONTH})`,
+    Requires.CLAUSE_END,
+    ({ now }, [, name]) => getNextMonthEnd(now, parseMonthIndex(name)),
+  ],
+  [
+    `${END_OF}quarter|eoq`,
+    Requires.CLAUSE_END,
+    ({ now }) => lastDayOfQuarter(now),
+  ],
+  [
+    `${END_OF}q([1-4])`,
+    Requires.CLAUSE_END,
+    ({ now }, [, quarter]) => getNextMonthEnd(now, Number(quarter) * 3 - 1),
+  ],
+  [`${END_OF}year|eoy`, Requires.CLAUSE_END, ({ now }) => lastDayOfYear(now)],
+  [
+    "(?:this|over the) (?:weekend|wknd)",
+    Requires.ADVERBIAL_POSITION,
+    getWeekend,
+  ],
+  ["the weekend", Requires.PREPOSITION, getWeekend],
+  [
+    "next weekend",
+    Requires.ADVERBIAL_POSITION,
+    (options) => getWeekdayOfNextWeek(options, SATURDAY),
+  ],
+  ["in a fortnight", Requires.CLAUSE_END, ({ now }) => addWeeks(now, 2)],
+  [
+    `next (?:week|month)|(?:in|within) ${DAY_SPAN}`,
+    Requires.CLAUSE_END,
+    ({ now }, [text]) => parseDate(text, now),
+  ],
+  [
+    `(${DAY_SPAN}) from (?:now|today)`,
+    Requires.NOTHING,
+    ({ now }, [, span]) => parseDate(`in ${span}`, now),
+  ],
+];
+
+function getWeekdayRequirement(name) {
+  if (name === "SAT") return Requires.DUE_KEYWORD;
+  if (name === "Mon" || name.toLowerCase() === "wed")
+    return Requires.CLAUSE_EDGE;
+  return AMBIGUOUS_WEEKDAYS.has(name.toLowerCase())
+    ? Requires.CLAUSE_END
+    : Requires.ADVERBIAL_POSITION;
+}
+
+const weekdayParser = createParser(
+  `(${WEEKDAY})(?:(?<!day)\\.)?`,
+  ([, name], { now }) => {
+    const weekday = parseWeekday(name);
+    return {
+      requires: getWeekdayRequirement(name),
+      date: getWeekdayOnOrAfter(now, weekday),
+      weekday,
+    };
+  },
+);
+
+// These have no date of their own: "EOD Friday" is Friday, and "EOD" alone is today.
+const endOfDayParsers = [
+  createParser(`(?:the )?${createAlternation(END_OF_DAY_PHRASES)}`, () => ({
+    requires: Requires.CLAUSE_END,
+  })),
+  createParser("cob", ([text]) => ({
+    requires: text === "COB" ? Requires.CLAUSE_END : Requires.DUE_KEYWORD,
+  })),
+];
+
+export const relativeDateParsers = [
+  weekdayParser,
+  ...endOfDayParsers,
+  ...RELATIVE_PHRASES.map(([source, requires, getDate]) =>
+    createParser(source, (match, options) => ({
+      requires,
+      date: getDate(options, match),
+    })),
+  ),
+];

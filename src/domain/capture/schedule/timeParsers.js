@@ -1,0 +1,128 @@
+import { Meridiem, parse } from "chrono-node/en";
+
+import { createParser, Requires } from "./createParser";
+import { DAY_PART, MERIDIEM, NUMBER_WORD, parseNumber } from "./patterns";
+
+const HOUR_12 = "(?:1[0-2]|0?[1-9])";
+const HOUR_24 = "(?:2[0-3]|[01]?\\d)";
+const MINUTE = "[0-5]\\d";
+const CLOCK_12 = `${HOUR_12}(?:[:.]${MINUTE}(?::00)?)?`;
+const RANGE_SEPARATOR = "(?:[-–]| to )";
+// With spaces around the dash, "quiz 2 - 3pm" would read as a range.
+const RANGE_START = `(?:from )?${CLOCK_12}(?: ?${MERIDIEM}(?: [-–] |${RANGE_SEPARATOR})|${RANGE_SEPARATOR})`;
+const SPOKEN_HOUR = `(?:${HOUR_12}|${NUMBER_WORD})`;
+const SPOKEN_MINUTES = {
+  fifteen: 15,
+  thirty: 30,
+  "forty five": 45,
+  "quarter past": 15,
+  "half past": 30,
+};
+
+/** Returns components with a certain meridiem, which marks `hour` as a 24-hour value. */
+function createExactTime(hour, minute) {
+  return { hour, minute, meridiem: hour < 12 ? Meridiem.AM : Meridiem.PM };
+}
+
+function readClockTime(hourText, minuteText) {
+  const [hour, minute] = [Number(hourText), Number(minuteText)];
+  return hour > 11 || hourText.startsWith("0")
+    ? createExactTime(hour, minute)
+    : { hour, minute };
+}
+
+function readSpokenTime(hourText, minuteText = "") {
+  return {
+    hour: parseNumber(hourText),
+    minute: SPOKEN_MINUTES[minuteText.toLowerCase()] ?? 0,
+  };
+}
+
+export const timeParsers = [
+  createParser(
+    `(?:${RANGE_START})?${CLOCK_12} ?${MERIDIEM}`,
+    ([text], { now }) => {
+      const start = parse(text, now)[0]?.start;
+      return (
+        start && {
+          requires: Requires.NOTHING,
+          ...createExactTime(start.get("hour"), start.get("minute")),
+        }
+      );
+    },
+  ),
+  createParser(
+    `(${NUMBER_WORD})(?: (fifteen|thirty|forty five))? (${MERIDIEM})`,
+    ([, hourText, minuteText, meridiem]) => {
+      const { hour, minute } = readSpokenTime(hourText, minuteText);
+      const hourOffset = /^p/i.test(meridiem) ? 12 : 0;
+      return {
+        requires: Requires.NOTHING,
+        ...createExactTime((hour % 12) + hourOffset, minute),
+      };
+    },
+  ),
+  createParser(
+    `(${HOUR_24})[:h](${MINUTE})(?::00)?(?: ?[-–] ?${HOUR_24}:${MINUTE})?`,
+    ([, hour, minute]) => ({
+      // "John 3:16" is a citation; appointments start on multiples of 5 minutes.
+      requires: minute % 5 === 0 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION,
+      ...readClockTime(hour, minute),
+    }),
+  ),
+  createParser(
+    `at (${HOUR_24})\\.(${MINUTE})(?! ?${MERIDIEM})`,
+    ([, hour, minute]) => ({
+      requires:
+        minute % 15 === 0 ? Requires.CLAUSE_END : Requires.ADJACENT_PHRASE,
+      ...readClockTime(hour, minute),
+    }),
+  ),
+  createParser(
+    `(at|by|around|before) (${SPOKEN_HOUR})(?: (fifteen|thirty|forty five))?(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`,
+    ([, preposition, hour, minute]) => ({
+      requires: /^at$/i.test(preposition)
+        ? Requires.CLAUSE_END
+        : Requires.ADJACENT_PHRASE,
+      ...readSpokenTime(hour, minute),
+    }),
+  ),
+  createParser(`(${SPOKEN_HOUR}) o['’]?clock`, ([, hour]) => ({
+    requires: Requires.CLAUSE_END,
+    ...readSpokenTime(hour),
+  })),
+  createParser(
+    `(half past|quarter past) (${SPOKEN_HOUR})`,
+    ([, minute, hour]) => ({
+      requires: Requires.NOTHING,
+      ...readSpokenTime(hour, minute),
+    }),
+  ),
+  createParser("(?:12 )?noon|midday", () => ({
+    requires: Requires.PREPOSITION,
+    ...createExactTime(12, 0),
+  })),
+  // "Friday midnight" is the end of Friday.
+  createParser("midnight", () => ({
+    requires: Requires.PREPOSITION,
+    ...createExactTime(23, 59),
+  })),
+  createParser(
+    `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime`,
+    () => ({ requires: Requires.ADJACENT_PHRASE }),
+  ),
+  // After a distance, the duration is a goal: "run 5k in 30 minutes".
+  createParser(
+    `(?<!(?:\\d ?km?|miles?|marathon|laps) )(?:in|within) (?:\\d{1,3}|half an|an|${NUMBER_WORD}) (?:hour|hr|minute|min)s?`,
+    ([text], { now }) => {
+      const date = parse(text, now)[0]?.date();
+      return (
+        date && {
+          requires: Requires.CLAUSE_END,
+          date,
+          ...createExactTime(date.getHours(), date.getMinutes()),
+        }
+      );
+    },
+  ),
+];

@@ -1,0 +1,54 @@
+import { parseSet } from "./wordList";
+
+/** A list title contains one of these. "To do" is normalized to "todo" first. */
+export const LIST_NOUNS = parseSet(`
+  todo, todos, task, tasks, list, checklist, dump, braindump, reminders, priorities, things, stuff,
+  notes, items, actions, steps, week, jobs, agenda, inbox, untitled, syllabus, backlog`);
+
+/** The nouns that make a title of any short first line that ends in one: "Shopping list". */
+export const TITLE_SUFFIXES = parseSet(
+  `todo, todos, tasks, list, checklist, syllabus, jobs, chores, errands`,
+);
+
+/** The other words that a list title may contain. */
+export const LIST_TITLE_WORDS = parseSet(`
+  my, our, the, a, this, for, of, to, do, get, done, brain, daily, weekly, s, action, next, top, main,
+  master, random, misc, other, more, some, few, quick, open, here, is, are, what, i, we, need, have,
+  got, ve, all, that, remember, on, mind, new, meeting, ok, okay, so, must, still`);
+
+/** Headers and table cells that mark their lines as done. */
+export const DONE_LABELS = parseSet(`
+  done, completed, complete, finished, wins, closed, already done, done today, done this week,
+  checked items, completed items, completed tasks`);
+
+/** Headers and table cells that mark their lines as urgent. */
+export const URGENT_LABELS = parseSet(
+  `urgent, asap, critical, starred, high priority, top priority, urgent tasks, urgent stuff`,
+);
+
+/** Headers and table cells that name the state of an ordinary open task. */
+export const OPEN_LABELS = parseSet(`
+  open, todo, doing, in progress, not started, not done, pending, remaining, outstanding, not urgent,
+  non urgent, low priority`);
+
+/** The values of a status or priority column that set its flag. */
+export const AFFIRMATIVE_CELLS = parseSet(`x, y, yes, true, 1`);
+export const HIGH_PRIORITY_CELLS = parseSet(`high, highest, p0, p1, a`);
+
+/** Table column names by the field that they fill. Other columns go to the note. */
+export const COLUMN_NAMES = {
+  title: parseSet(`
+    task, tasks, task name, title, todo, item, action, action item, assignment, deliverable, what,
+    activity, milestone`),
+  fallbackTitle: parseSet(
+    `name, description, summary, topic, subject, content, reading`,
+  ),
+  deadline: parseSet(
+    `due, due date, due by, due on, deadline, date, when, day, time, by`,
+  ),
+  status: parseSet(`status, done, complete, completed, state`),
+  priority: parseSet(`priority, urgent, urgency, prio`),
+  project: parseSet(`project, category, list, tag, area, course, class`),
+  note: parseSet(`note, notes, comment, comments, details`),
+  person: parseSet(`owner, assignee, assigned to, who`),
+};

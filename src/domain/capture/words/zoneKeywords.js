@@ -1,0 +1,48 @@
+import { Zone } from "../../zones";
+import * as important from "./importantKeywords";
+import * as routine from "./routineKeywords";
+import { parseList } from "./wordList";
+
+/**
+ * Keyword groups in order of precedence, each with the zone of a task that is not urgent.
+ * So "pick up prescription" is Health and not Errand, and "cancel Netflix" is Admin.
+ */
+export const KEYWORD_GROUPS = [
+  ["Time sink", Zone.DRAINS, routine.TIME_SINK],
+  ["Emergency", Zone.CRITICAL, important.EMERGENCY],
+  ["Admin", Zone.DEMANDS, routine.ROUTINE_PHRASE],
+  ["Health", Zone.STRATEGIC, important.HEALTH],
+  ["Money", Zone.STRATEGIC, important.MONEY],
+  ["Legal", Zone.STRATEGIC, important.LEGAL],
+  ["Study", Zone.STRATEGIC, important.STUDY],
+  ["Growth", Zone.STRATEGIC, important.GROWTH],
+  ["Deliverable", Zone.STRATEGIC, important.DELIVERABLE],
+  ["Relationships", Zone.STRATEGIC, important.RELATIONSHIP],
+  ["Errand", Zone.DEMANDS, routine.ERRAND],
+  ["Chore", Zone.DEMANDS, routine.CHORE],
+  ["Admin", Zone.DEMANDS, routine.ADMIN],
+  ["Relationships", Zone.STRATEGIC, important.RELATIVE],
+  ["Small request", Zone.DEMANDS, routine.REQUEST],
+  ["Focused work", Zone.STRATEGIC, important.FOCUSED_WORK],
+  ["Learning", Zone.STRATEGIC, important.LEARNING],
+  ["Time sink", Zone.DRAINS, routine.ENTERTAINMENT],
+  ["Call or message", Zone.DEMANDS, routine.COMMUNICATION],
+  ["Admin", Zone.DEMANDS, routine.LOGISTICS],
+  ["Errand", Zone.DEMANDS, routine.SHOPPING_ITEM],
+  ["Chore", Zone.DEMANDS, routine.HOUSEHOLD],
+  ["Health", Zone.STRATEGIC, important.ACTIVITY],
+].map(([reason, zone, keywords]) => ({
+  reason,
+  zone,
+  keywords: parseList(keywords),
+}));
+
+/** A title that starts with one of these is not a time sink: "fix scroll bug", "mount the TV". */
+export const PRODUCTIVE_VERBS = parseList(`
+  fix, repair, replace, mount, move, debug, implement, delete, email, send, bring`);
+
+/** Wording that makes a task urgent without marking it. */
+export const URGENT_WORDING = parseList(`
+  overdue, past due, right now, right away, straight away, immediately, at once, last chance,
+  last day, time sensitive, running late, expired, expires soon, expiring, about to expire,
+  before it expires, can't wait, cannot wait`);
