@@ -25,3 +25,15 @@ export function getOpenWeekTitle({ startDate, endDate }, today) {
   if (today <= endDate) return "This week";
   return today <= addDaysToDate(endDate, 7) ? "Last week" : "Your board";
 }
+
+/**
+ * Returns `{ startDate, endDate }` of the week that a Wrap-Up on `today` opens. It depends on
+ * `today` rather than on `openWeek`, so weeks never drift ahead of the calendar or behind it.
+ */
+export function getNextWeek({ openWeek, today, weekStartsOn }) {
+  const currentWeek = getCalendarWeek(today, weekStartsOn);
+  const isInLastTwoDays = today >= addDaysToDate(currentWeek.endDate, -1);
+  return today <= openWeek.endDate || isInLastTwoDays
+    ? getCalendarWeek(addDaysToDate(today, 7), weekStartsOn)
+    : currentWeek;
+}

@@ -1,3 +1,77 @@
-export function computeWeekStatistics(snapshot) {
-  return { doneCount: snapshot.tasks.filter((task) => task.isDone).length };
+import { ZONES, ZONE_LABELS, mapZones } from "../zones";
+
+/*
+ * Statistics are `{ doneCount, zoneCounts, zoneMinutes, tags }`. They cover done tasks only: an open
+ * task is in several snapshots and would count once in each.
+ */
+
+const sumBy = (items, getValue) =>
+  items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** Adds up the `doneCount` of each tag id, highest first. The last name and color of an id win. */
+function rankTags(tags) {
+  const tagsById = new Map();
+  for (const { id, name, color, doneCount } of tags) {
+    const previousCount = tagsById.get(id)?.doneCount ?? 0;
+    tagsById.set(id, { id, name, color, doneCount: previousCount + doneCount });
+  }
+  return [...tagsById.values()].sort(
+    (a, b) => b.doneCount - a.doneCount || (a.name < b.name ? -1 : 1),
+  );
+}
+
+export function countTasksByZone(tasks) {
+  return mapZones((zone) => tasks.filter((task) => task.zone === zone).length);
+}
+
+export function computeWeekStatistics({ tasks, tags }) {
+  const doneTasks = tasks.filter((task) => task.isDone);
+  const countedTags = tags.map((tag) => ({
+    ...tag,
+    doneCount: doneTasks.filter((task) => task.tagIds.includes(tag.id)).length,
+  }));
+  return {
+    doneCount: doneTasks.length,
+    zoneCounts: countTasksByZone(doneTasks),
+    zoneMinutes: mapZones((zone) =>
+      sumBy(
+        doneTasks
+          .filter((task) => task.zone === zone)
+          .flatMap((task) => task.steps),
+        (step) => step.minutes ?? 0,
+      ),
+    ),
+    tags: rankTags(countedTags.filter((tag) => tag.doneCount > 0)),
+  };
+}
+
+/** Adds up the statistics of `weeks`, which are ordered oldest first. */
+export function sumStatistics(weeks) {
+  return {
+    doneCount: sumBy(weeks, (week) => week.doneCount),
+    zoneCounts: mapZones((zone) =>
+      sumBy(weeks, (week) => week.zoneCounts[zone]),
+    ),
+    zoneMinutes: mapZones((zone) =>
+      sumBy(weeks, (week) => week.zoneMinutes[zone]),
+    ),
+    tags: rankTags(weeks.flatMap((week) => week.tags)),
+  };
+}
+
+export function sumZoneValues(zoneValues) {
+  return sumBy(ZONES, (zone) => zoneValues[zone]);
+}
+
+/** Returns the zone with the highest count, or all zones that tie for it. */
+export function findLeadingZones(zoneCounts) {
+  const maxCount = Math.max(...Object.values(zoneCounts));
+  return ZONES.filter((zone) => zoneCounts[zone] === maxCount);
+}
+
+/** Returns "4 Critical, 7 Strategic", without the zones whose count is 0. */
+export function describeZoneCounts(zoneCounts) {
+  return ZONES.filter((zone) => zoneCounts[zone] > 0)
+    .map((zone) => `${zoneCounts[zone]} ${ZONE_LABELS[zone].shortName}`)
+    .join(", ");
 }
