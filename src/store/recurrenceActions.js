@@ -1,3 +1,76 @@
-export async function createNextOccurrence() {}
+import { getRowsById, writeRecords } from "../db/records";
+import { getTaskRecords } from "../db/taskRecords";
+import { formatDeadline } from "../domain/deadlines";
+import {
+  buildNextOccurrence,
+  getNextOccurrenceId,
+  hasUserChanges,
+} from "../domain/recurrence/occurrence";
+import { getCalendar } from "./boardStore";
 
-export async function removeNextOccurrence() {}
+async function getStoredRecordsById(transaction, recordsByKind) {
+  const storedRecords = new Map();
+  for (const [kind, records] of Object.entries(recordsByKind)) {
+    const ids = records.map((record) => record.id);
+    for (const [id, row] of await getRowsById(transaction, kind, ids))
+      storedRecords.set(id, row.record);
+  }
+  return storedRecords;
+}
+
+/**
+ * Writes the occurrence that follows a completed `task`. Records that exist from an earlier
+ * completion keep the user's changes, and tombstones are revived.
+ */
+export async function createNextOccurrence(app, transaction, task) {
+  if (!task.recurrenceRule) return;
+  const occurrence = buildNextOccurrence(task, getCalendar(app));
+  const storedRecords = await getStoredRecordsById(transaction, occurrence);
+
+  // isUneditedOccurrence requires one timestamp on all records, newer than each tombstone.
+  const createdAt = Math.max(
+    transaction.now,
+    ...[...storedRecords.values()].map((record) => record.updatedAt + 1),
+  );
+  const metadata = { updatedAt: createdAt, deletedAt: null, purgedAt: null };
+
+  function createEdit(kind, record) {
+    const storedRecord = storedRecords.get(record.id);
+    if (!storedRecord || storedRecord.purgedAt)
+      return { ...record, ...metadata, ...(kind === "task" && { createdAt }) };
+    // As in a Restore from the Bin, each record is rewritten so that it outranks a purge elsewhere.
+    return kind === "task"
+      ? { id: record.id, deletedAt: null }
+      : { id: record.id };
+  }
+
+  for (const [kind, records] of Object.entries(occurrence)) {
+    const edits = records.map((record) => createEdit(kind, record));
+    await writeRecords(transaction, kind, edits);
+  }
+}
+
+/** Removes the occurrence that follows a reopened `task`, unless the user has changed it. */
+export async function removeNextOccurrence(app, transaction, task) {
+  if (!task.recurrenceRule) return;
+  const occurrence = await getTaskRecords(
+    transaction,
+    getNextOccurrenceId(task.id),
+  );
+  if (occurrence.task.length === 0) return;
+  if (hasUserChanges(occurrence, task, getCalendar(app))) return;
+
+  for (const [kind, records] of Object.entries(occurrence)) {
+    const edits = records.map(({ id }) => ({ id, purgedAt: transaction.now }));
+    await writeRecords(transaction, kind, edits);
+  }
+}
+
+/** Returns the toast text for a completed task, which says when a repeating one is due again. */
+export function getCompletionMessage(app, taskId) {
+  const { tasksById } = app.stores.board.getState();
+  const occurrence = tasksById.get(getNextOccurrenceId(taskId));
+  if (!occurrence?.deadline || occurrence.isDone) return "Done. Nice work.";
+  const { today, locale } = getCalendar(app);
+  return `Done. Next one: ${formatDeadline(occurrence.deadline, today, locale)}`;
+}
