@@ -1,0 +1,5 @@
+/** @returns {Promise<import("./schema").components["schemas"]["ConfigResponse"]>} */
+export async function fetchConfig(httpClient) {
+  const response = await httpClient.get("/config");
+  return response.data;
+}
