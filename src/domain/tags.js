@@ -15,8 +15,22 @@ export const TAG_COLORS = [
   { name: "Gold", color: "#C9A227" },
 ];
 
+export const TAG_KINDS = [
+  { kind: "project", label: "Project", pluralLabel: "Projects" },
+  { kind: "role", label: "Role", pluralLabel: "Roles" },
+  { kind: "deliverable", label: "Deliverable", pluralLabel: "Deliverables" },
+];
+
 export function selectActiveTags(tags) {
   return tags.filter((tag) => !tag.retiredAt);
+}
+
+/** Returns `{ title, tags }` for each kind that has an active tag. */
+export function groupActiveTagsByKind(tags) {
+  return TAG_KINDS.map(({ kind, pluralLabel }) => ({
+    title: pluralLabel,
+    tags: selectActiveTags(tags).filter((tag) => tag.kind === kind),
+  })).filter((group) => group.tags.length > 0);
 }
 
 export function findActiveTagByName(tags, name) {

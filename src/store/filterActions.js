@@ -1,0 +1,37 @@
+import { filterTasksByTag, findFirstOccupiedZone } from "../domain/board";
+import { buildStatusReport } from "../domain/statusReport";
+import { getBoardTasks, getCalendar } from "./boardStore";
+import { showToast } from "./toastStore";
+
+/** Filters the Board by `filterTagId`, or by nothing if it is null. Leaves a zone with no open task. */
+export function setTagFilter(app, filterTagId) {
+  const { selectedZone } = app.stores.board.getState();
+  const tasks = filterTasksByTag(getBoardTasks(app), filterTagId);
+  const hasOpenTask = tasks.some(
+    (task) => task.zone === selectedZone && !task.isDone,
+  );
+  app.stores.board.setState({
+    filterTagId,
+    selectedZone: hasOpenTask ? selectedZone : findFirstOccupiedZone(tasks),
+  });
+}
+
+/** Copies the status report of `tag` and opens the share sheet. */
+export async function shareStatusReport(app, tag) {
+  const { textSharing, getCurrentTime } = app.services;
+  const tasks = [...app.stores.board.getState().tasksById.values()];
+  const report = buildStatusReport(
+    tag,
+    tasks,
+    getCalendar(app),
+    getCurrentTime(),
+  );
+  try {
+    await textSharing.copyText(report.text);
+    showToast(app, "Status report copied");
+    await textSharing.shareText(report);
+  } catch (error) {
+    console.error("Sharing the status report failed", error);
+    showToast(app, "Couldn’t share the report. Try again.");
+  }
+}
