@@ -1,1 +1,7 @@
-export const tokenStorage = {};
+const TOKEN_KEY = "syncToken";
+
+export const tokenStorage = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  saveToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};

@@ -1,3 +1,12 @@
 export function createFakeTokenStorage() {
-  return {};
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    async saveToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
 }

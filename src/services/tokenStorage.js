@@ -1,1 +1,14 @@
-export const tokenStorage = {};
+import * as SecureStore from "expo-secure-store";
+
+const TOKEN_KEY = "syncToken";
+
+// iOS can launch the app while the phone is locked, and a backup must not carry the token.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const tokenStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { ApiError } from "../../src/api/httpClient";
+import { signIn } from "../../src/store/accountActions";
+import { syncNow } from "../../src/store/syncStore";
+import { startApiServer } from "./apiServer";
+import { createTestApp } from "./createTestApp";
+
+const createSilentWebSocket = () => ({ close() {} });
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/**
+ * Runs the real server during the calling test file. Its devices are test apps that are offline
+ * except during `syncDevices`, so a test decides exactly when each one syncs.
+ */
+export function setUpSyncServer() {
+  let server;
+  beforeAll(async () => {
+    server = await startApiServer();
+  }, 120_000);
+  afterAll(() => server?.stop());
+
+  async function signInDevice(app, email) {
+    await signIn(app, await server.createSession(email));
+  }
+
+  /** `options` are those of `createTestServices`. */
+  async function createDevice(email = createEmail(), options = {}) {
+    const app = await createTestApp({
+      apiUrl: server.apiUrl,
+      createWebSocket: createSilentWebSocket,
+      ...options,
+    });
+    app.services.network.setIsOnline(false);
+    await signInDevice(app, email);
+    return app;
+  }
+
+  /** Returns `count` devices that are signed in to one new account. */
+  async function createDevices(count, options) {
+    const email = createEmail();
+    const devices = [];
+    while (devices.length < count)
+      devices.push(await createDevice(email, options));
+    return devices;
+  }
+
+  return { createDevice, createDevices, signInDevice };
+}
+
+/** Runs one sync on each of `apps`, in order. */
+export async function syncDevices(...apps) {
+  for (const app of apps) {
+    app.services.network.setIsOnline(true);
+    await syncNow(app);
+    app.services.network.setIsOnline(false);
+  }
+}
+
+export function getSyncState(app) {
+  return app.stores.sync.getState();
+}
+
+const isPush = ({ method, url }) => method === "post" && url === "/sync";
+
+/** Awaits `operation` after the next push of `app` is built and before it is sent. */
+export function interceptNextPush(app, operation) {
+  const { request: interceptors } = app.services.httpClient.interceptors;
+  const interceptorId = interceptors.use(async (config) => {
+    if (isPush(config)) {
+      interceptors.eject(interceptorId);
+      await operation();
+    }
+    return config;
+  });
+}
+
+export function throwNetworkError() {
+  throw new ApiError("unreachable", "The test dropped the connection");
+}
+
+/** Lets the next push of `app` reach the server, and loses its response. */
+export function dropNextPushResponse(app) {
+  const { response: interceptors } = app.services.httpClient.interceptors;
+  const interceptorId = interceptors.use((response) => {
+    if (!isPush(response.config)) return response;
+    interceptors.eject(interceptorId);
+    return throwNetworkError();
+  });
+}

@@ -1,0 +1,14 @@
+/** Deletes the rows of every table, and their copies in the write-ahead log. */
+export async function clearDatabase(database) {
+  await database.write(async (transaction) => {
+    const tables = await transaction.getAllAsync(
+      "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    );
+    for (const { name } of tables)
+      await transaction.runAsync(`DELETE FROM "${name}"`);
+  });
+  // A checkpoint cannot run inside a transaction.
+  await database.read((connection) =>
+    connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),
+  );
+}
