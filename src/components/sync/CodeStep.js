@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { CODE_LENGTH } from "../../domain/signIn";
+import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { PillButton } from "../common/PillButton";
+import { ScreenBody, ScreenFooter } from "../common/Screen";
+import { Text } from "../common/Text";
+import { CodeInput } from "./CodeInput";
+import { SignInError, SignInHeading } from "./SignInParts";
+
+const RESEND_DELAY_MS = 30_000;
+const REFUSED_CODE_ERRORS = [
+  "wrong_code",
+  "code_expired",
+  "too_many_attempts",
+  "sign_in_locked",
+];
+
+function ResendButton({ flow: { sentCode, pendingStep, sendCode } }) {
+  const remainingSeconds = useRemainingSeconds(
+    sentCode.sentAt + RESEND_DELAY_MS,
+  );
+  if (remainingSeconds > 0)
+    return (
+      <PillButton
+        icon="clock"
+        label={`Resend in ${remainingSeconds} s`}
+        isDisabled
+      />
+    );
+  if (pendingStep === "send")
+    return <PillButton icon="send" label="Sending…" isDisabled />;
+  return (
+    <PillButton
+      icon="send"
+      label="Resend code"
+      onPress={() => sendCode(sentCode.email)}
+    />
+  );
+}
+
+/** `flow` is the result of `useSignIn`. A complete code is submitted at once. */
+export function CodeStep({ flow }) {
+  const [code, setCode] = useState("");
+
+  async function submitCode(submittedCode) {
+    const errorCode = await flow.verifyCode(submittedCode);
+    if (REFUSED_CODE_ERRORS.includes(errorCode)) setCode("");
+  }
+
+  function handleChange(nextCode) {
+    setCode(nextCode);
+    if (nextCode !== code && nextCode.length === CODE_LENGTH)
+      submitCode(nextCode);
+  }
+
+  return (
+    <>
+      <ScreenBody>
+        <SignInHeading icon="mail" title="Check your email">
+          Enter the code we sent to{" "}
+          <Text variant="bodyMedium">{flow.sentCode.email}</Text>. It works for
+          10 minutes.
+        </SignInHeading>
+        <CodeInput
+          code={code}
+          isInvalid={
+            code === "" && REFUSED_CODE_ERRORS.includes(flow.error?.code)
+          }
+          onChange={handleChange}
+        />
+        <ButtonRow>
+          <ResendButton flow={flow} />
+          <PillButton
+            icon="edit-2"
+            label="Change email"
+            onPress={flow.returnToEmail}
+          />
+        </ButtonRow>
+      </ScreenBody>
+      <ScreenFooter hasDivider={false}>
+        <SignInError error={flow.error} />
+        <Button
+          label="Sign in"
+          isDisabled={code.length < CODE_LENGTH}
+          isLoading={flow.pendingStep === "verify"}
+          onPress={() => submitCode(code)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
