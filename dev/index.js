@@ -5,6 +5,7 @@ import { App } from "../App";
 import { createDeviceServices } from "../src/services/createDeviceServices";
 import { AutomationBridge } from "./browser/AutomationBridge";
 import { createBrowserServices } from "./browser/createBrowserServices";
+import { SampleCamera } from "./browser/SampleCamera";
 import { SharePreview } from "./browser/SharePreview";
 import { DeveloperMenu } from "./menu/DeveloperMenu";
 import { createSwitchableServices } from "./menu/createSwitchableServices";
@@ -35,6 +36,7 @@ function DevelopmentApp() {
     <App services={services}>
       <DeveloperMenu />
       <SampleLabel />
+      {isBrowser && <SampleCamera />}
       {isBrowser && <SharePreview />}
       {isBrowser && <AutomationBridge />}
     </App>

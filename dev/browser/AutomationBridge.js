@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useApp } from "../../src/hooks/useApp";
+import { createFakeSpeech } from "../fakes/speech";
 import { loadGeneratedAccount, loadSampleAccount } from "../sampleAccount";
 import { seedTasks } from "../testing/seedTasks";
 
@@ -13,6 +14,7 @@ export function AutomationBridge() {
     globalThis.quadrille = {
       app,
       navigation,
+      createFakeSpeech,
       seedTasks: (tasks) => seedTasks(app, tasks),
       loadSampleAccount: () => loadSampleAccount(app),
       loadGeneratedAccount: (options) => loadGeneratedAccount(app, options),

@@ -2,12 +2,15 @@ import { createFakeNotifier } from "../fakes/notifier";
 import { backupFiles } from "./backupFiles";
 import { DateTimeInput } from "./DateTimeInput";
 import { photoStorage } from "./photoStorage";
+import "./preview.css";
+import { sampleCamera } from "./SampleCamera";
 import { showSharePreview } from "./SharePreview";
 import { tokenStorage } from "./tokenStorage";
 
 /** Replaces the device services that a browser lacks. */
 export function createBrowserServices(deviceServices) {
-  const { lifecycle, locale, textSharing } = deviceServices;
+  const { lifecycle, locale, photoPicker, speech, textSharing } =
+    deviceServices;
   return {
     ...deviceServices,
     localeWeekStartsOn:
@@ -22,7 +25,10 @@ export function createBrowserServices(deviceServices) {
     backupFiles,
     lifecycle: { ...lifecycle, addBackButtonHandler: () => () => {} },
     notifier: createFakeNotifier(),
+    photoPicker: { ...photoPicker, ...sampleCamera },
     photoStorage,
+    // A browser asks for the microphone when recognition starts.
+    speech: { ...speech, requestPermission: async () => true },
     textSharing: {
       ...textSharing,
       shareText: async (content) => showSharePreview(content),

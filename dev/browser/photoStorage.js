@@ -1,3 +1,5 @@
+import { compressPhoto } from "../../src/services/compressPhoto";
+
 const CACHE_NAME = "photos";
 
 const getCacheKey = (photoId) => `/photos/${photoId}`;
@@ -11,7 +13,10 @@ async function readPhoto(photoId) {
 export const photoStorage = {
   async savePhoto(photoId, uri) {
     const cache = await caches.open(CACHE_NAME);
-    await cache.put(getCacheKey(photoId), await fetch(uri));
+    await cache.put(
+      getCacheKey(photoId),
+      await fetch(await compressPhoto(uri)),
+    );
   },
   getPhotoUri: async (photoId) => URL.createObjectURL(await readPhoto(photoId)),
   getUploadPart: readPhoto,

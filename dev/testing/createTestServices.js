@@ -6,6 +6,7 @@ import { createFakeLifecycle } from "../fakes/lifecycle";
 import { createFakeNetwork } from "../fakes/network";
 import { createFakeNotifier } from "../fakes/notifier";
 import { createFakePhotoStorage } from "../fakes/photoStorage";
+import { createFakeSpeech } from "../fakes/speech";
 import { createFakeTokenStorage } from "../fakes/tokenStorage";
 import { openNodeConnection } from "./nodeSqlite";
 
@@ -56,6 +57,7 @@ export function createTestServices({
     network: createFakeNetwork(Boolean(apiUrl)),
     notifier: createFakeNotifier(),
     photoStorage: createFakePhotoStorage(),
+    speech: createFakeSpeech(),
     textSharing: {
       sharedTexts,
       copiedTexts,

@@ -33,6 +33,13 @@ class ApiError(HTTPException):
         super().__init__(self.status, message, headers)
 
 
+class BadRequestError(ApiError):
+    """The status and code with which FastAPI refuses a body that it cannot parse."""
+
+    status = HTTPStatus.BAD_REQUEST
+    code = "bad_request"
+
+
 class InvalidRequestError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_request"
@@ -54,6 +61,7 @@ class InternalError(ApiError):
 
 
 COMMON_ERROR_TYPES: list[type[ApiError]] = [
+    BadRequestError,
     InvalidRequestError,
     PayloadTooLargeError,
     DatabaseUnavailableError,

@@ -26,6 +26,7 @@ export const MIGRATIONS = [
     searchText TEXT, archivedWeekId TEXT, rolloverCount INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX tasksByArchivedWeek ON tasks (archivedWeekId) WHERE purgedAt IS NULL;
+  CREATE INDEX deletedTasks ON tasks (deletedAt) WHERE deletedAt IS NOT NULL AND purgedAt IS NULL;
   CREATE INDEX dirtyTasks ON tasks (id) WHERE isDirty;
 
   CREATE TABLE steps (
@@ -35,6 +36,7 @@ export const MIGRATIONS = [
     searchText TEXT
   );
   CREATE INDEX stepsByTask ON steps (taskId);
+  CREATE INDEX deletedSteps ON steps (deletedAt) WHERE deletedAt IS NOT NULL AND purgedAt IS NULL;
   CREATE INDEX dirtySteps ON steps (id) WHERE isDirty;
 
   CREATE TABLE tags (

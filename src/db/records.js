@@ -125,8 +125,14 @@ function applyEdit(kind, previousRow, edit, now) {
   );
 
   const { id, updatedAt, deletedAt, purgedAt } = record;
+  if (purgedAt)
+    return {
+      record: { id, updatedAt, deletedAt, purgedAt },
+      isDirty: true,
+      syncedCopy: null,
+    };
   return {
-    record: purgedAt ? { id, updatedAt, deletedAt, purgedAt } : record,
+    record,
     isDirty: true,
     syncedCopy: previousRow?.isDirty ? previousRow.syncedCopy : previous,
   };

@@ -68,5 +68,11 @@ export const RECORD_DEFAULTS = {
 export const RECORD_KINDS = Object.keys(RECORD_DEFAULTS);
 
 export function createTaskTag(taskId, tagId) {
-  return { id: `${taskId}:${tagId}`, taskId, tagId, deletedAt: null };
+  return {
+    id: `${taskId}:${tagId}`,
+    taskId,
+    tagId,
+    deletedAt: null,
+    purgedAt: null,
+  };
 }

@@ -19,7 +19,8 @@ const LINKING = {
       Tabs: {
         screens: {
           Board: "",
-          Capture: "capture",
+          // A link from another app must not start the microphone or the camera.
+          Capture: { path: "capture", parse: { input: () => undefined } },
           Log: "log",
           Settings: "settings",
         },

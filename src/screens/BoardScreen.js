@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { BoardHeader } from "../components/board/BoardHeader";
 import { BoardTaskCard } from "../components/board/BoardTaskCard";
@@ -6,6 +6,7 @@ import { BoardToolbar } from "../components/board/BoardToolbar";
 import { CaptureBar } from "../components/board/CaptureBar";
 import { EmptyBoard } from "../components/board/EmptyBoard";
 import { TaskMenu } from "../components/board/TaskMenu";
+import { UnsortedNotice } from "../components/board/UnsortedNotice";
 import { ZonePage } from "../components/board/ZonePage";
 import { ZonePager } from "../components/board/ZonePager";
 import { ZoneTiles } from "../components/board/ZoneTiles";
@@ -18,10 +19,10 @@ import { mapZones } from "../domain/zones";
 import { useApp, useAppStore } from "../hooks/useApp";
 import { useSyncRefreshControl } from "../hooks/useSyncRefreshControl";
 import { useFilteredBoardTasks } from "../hooks/useTasks";
-import { selectZone } from "../store/boardStore";
+import { clearAddedTasks, selectZone } from "../store/boardStore";
 import { useStyles } from "./BoardScreen.styles";
 
-export function BoardScreen() {
+export function BoardScreen({ navigation }) {
   const styles = useStyles();
   const app = useApp();
   const tasks = useFilteredBoardTasks();
@@ -33,6 +34,11 @@ export function BoardScreen() {
   );
   const refreshControl = useSyncRefreshControl();
   const [menuTaskId, setMenuTaskId] = useState(null);
+
+  useEffect(
+    () => navigation.addListener("blur", () => clearAddedTasks(app)),
+    [app, navigation],
+  );
 
   const isEmpty = tasks.length === 0 && !isFiltered;
   const groups = useMemo(() => groupTasksByZone(tasks), [tasks]);
@@ -68,7 +74,11 @@ export function BoardScreen() {
         {!isEmpty && <BoardToolbar />}
         <OfflineBanner />
         <WrapUpInvitation />
-        {isFiltered && <CoverageCard tasks={tasks} />}
+        {isFiltered ? (
+          <CoverageCard tasks={tasks} />
+        ) : (
+          <UnsortedNotice tasks={tasks} />
+        )}
       </View>
       {isEmpty ? (
         <EmptyBoard refreshControl={refreshControl} />

@@ -111,3 +111,8 @@ export function getBoardTasks(app) {
 export function selectZone(app, selectedZone) {
   app.stores.board.setState({ selectedZone });
 }
+
+export function clearAddedTasks({ stores }) {
+  if (stores.board.getState().addedTaskIds.size > 0)
+    stores.board.setState({ addedTaskIds: new Set() });
+}

@@ -1,5 +1,5 @@
 import { openDatabase } from "../db/openDatabase";
-import { purgeExpiredTasks } from "./binActions";
+import { purgeExpiredTasks, startDailyPurge } from "./binActions";
 import { createBoardStore, startBoardUpdates } from "./boardStore";
 import { startCaptureQueue } from "./captureQueue";
 import { createCaptureStore } from "./captureStore";
@@ -44,6 +44,7 @@ export async function createApp(services) {
     startClock(app),
     startNetworkMonitor(app),
     startCaptureQueue(app),
+    startDailyPurge(app),
     startPremiumUpdates(app),
     startReminders(app),
     startSync(app),

@@ -3,6 +3,7 @@ import { getTask } from "../db/tasks";
 import { ZONE_LABELS } from "../domain/zones";
 import {
   createNextOccurrence,
+  getCompletionMessage,
   removeNextOccurrence,
 } from "./recurrenceActions";
 import { saveChanges } from "./saveChanges";
@@ -62,8 +63,10 @@ export async function setTaskDone(app, taskId, isDone) {
   const isSaved = await saveCompletion(isDone);
   if (isSaved) {
     app.services.haptics.playImpact();
-    showUndoToast(app, isDone ? "Done. Nice work." : "Reopened", () =>
-      saveCompletion(!isDone),
+    showUndoToast(
+      app,
+      isDone ? getCompletionMessage(app, taskId) : "Reopened",
+      () => saveCompletion(!isDone),
     );
   }
   return isSaved;

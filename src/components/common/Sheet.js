@@ -38,7 +38,8 @@ function SheetPanel({ title, description, onClose, footer, children }) {
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       if (event.translationY > MIN_DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else offset.set(withTiming(0, { duration: durations.short }));
+      // A sheet with an invalid field stays open.
+      offset.set(withTiming(0, { duration: durations.medium }));
     });
 
   return (

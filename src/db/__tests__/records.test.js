@@ -23,6 +23,14 @@ async function readRow() {
   return rowsById.get("task");
 }
 
+async function markSynced() {
+  const { record } = await readRow();
+  await database.write((transaction) =>
+    storeRows(transaction, "task", [{ record, isDirty: false }]),
+  );
+  return record;
+}
+
 test("marks a new record dirty with the current time", async () => {
   await writeTask({ title: "Buy milk" });
 
@@ -54,10 +62,7 @@ test("advances updatedAt when the clock has not", async () => {
 
 test("keeps the clean record as the synced copy across several edits", async () => {
   await writeTask({ title: "Buy milk" });
-  const { record } = await readRow();
-  await database.write((transaction) =>
-    storeRows(transaction, "task", [{ record, isDirty: false }]),
-  );
+  const record = await markSynced();
 
   await writeTask({ title: "Buy oat milk" });
   await writeTask({ zone: 1 });
@@ -76,6 +81,15 @@ test("keeps no content in a tombstone, even after a later edit", async () => {
     deletedAt: 1,
     purgedAt: 2,
   });
+});
+
+test("keeps no synced copy in a tombstone", async () => {
+  await writeTask({ title: "Buy milk" });
+  await markSynced();
+
+  await writeTask({ deletedAt: 1, purgedAt: 2 });
+
+  expect((await readRow()).syncedCopy).toBeNull();
 });
 
 test.each([

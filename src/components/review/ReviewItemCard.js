@@ -1,0 +1,109 @@
+import { View } from "react-native";
+import {
+  describeDeferral,
+  getReturnDate,
+  isDeferred,
+} from "../../domain/deferral";
+import { describeRecurrenceRule } from "../../domain/recurrence/rule";
+import { findActiveTagByName } from "../../domain/tags";
+import { formatCount } from "../../domain/text";
+import { useCalendar } from "../../hooks/useCalendar";
+import { Card } from "../common/Card";
+import { Chip, ChipRow, TagChip, ZoneChip } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { Checkbox } from "../common/SelectionControls";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { DeadlineChip } from "../task/DeadlineChip";
+import { useStyles } from "./ReviewItemCard.styles";
+
+const MATCH_CAPTIONS = {
+  update: "Updates the task on your board",
+  complete: "Ticks off the task on your board",
+};
+const TRAILING_ICONS = {
+  add: { name: "edit-2", color: "secondaryText" },
+  addWin: { name: "award", color: "success" },
+  complete: { name: "award", color: "success" },
+  update: { name: "refresh-cw", color: "secondaryText" },
+};
+
+function ItemChips({ item, tags }) {
+  const calendar = useCalendar();
+  return (
+    <ChipRow>
+      <ZoneChip zone={item.zone} />
+      {item.deadline && <DeadlineChip deadline={item.deadline} />}
+      {item.recurrenceRule && (
+        <Chip
+          icon="repeat"
+          label={describeRecurrenceRule(item.recurrenceRule)}
+        />
+      )}
+      {isDeferred(item, calendar) && (
+        <Chip
+          icon="moon"
+          label={describeDeferral(
+            getReturnDate(item, calendar.weekStartsOn),
+            calendar,
+          )}
+        />
+      )}
+      {item.steps.length > 0 && (
+        <Chip icon="list" label={formatCount(item.steps.length, "step")} />
+      )}
+      {Boolean(item.note) && <Chip icon="bookmark" label="Note" />}
+      {item.tagNames.map((name) => (
+        <TagChip key={name} tag={findActiveTagByName(tags, name)} />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** `tags` holds a tag for each of the item's names. An item that matches a task is not editable. */
+export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
+  const styles = useStyles();
+  const caption = MATCH_CAPTIONS[item.action];
+  const content = (
+    <>
+      <View style={styles.summary}>
+        <Text
+          variant="bodyMedium"
+          color={item.isDone || item.isExcluded ? "secondaryText" : "text"}
+          isStruck={item.isDone}
+        >
+          {item.title}
+        </Text>
+        {caption && (
+          <Text variant="caption" color="secondaryText">
+            {caption}
+          </Text>
+        )}
+        {!item.isDone && <ItemChips item={item} tags={tags} />}
+      </View>
+      <Icon size={17} {...TRAILING_ICONS[item.action]} />
+    </>
+  );
+
+  return (
+    <Card testID="review-item" isPadded={false} style={styles.card}>
+      <Checkbox
+        label={`Include ${item.title}`}
+        isChecked={!item.isExcluded}
+        onChange={onToggle}
+        style={styles.checkbox}
+      />
+      {caption ? (
+        <View style={styles.body}>{content}</View>
+      ) : (
+        <Touchable
+          accessibilityHint="Edits this task"
+          onPress={onEdit}
+          style={styles.body}
+        >
+          {content}
+        </Touchable>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,124 @@
+import fc from "fast-check";
+import { createTestApp } from "../../../dev/testing/createTestApp";
+import { buildReview, classifyText } from "../../domain/capture";
+import { applyItemEdits } from "../../domain/review";
+import { getBoardTasks } from "../boardStore";
+import { getCaptureContext } from "../captureContext";
+import { submitDraft, updateDraft } from "../draftActions";
+import {
+  addDraftUnsorted,
+  addReviewItems,
+  sortUnsortedTasks,
+} from "../reviewActions";
+import { wrapUpWeek } from "../wrapUpActions";
+
+/** Stores a capture of a page that reads as `text`, and returns it with its review items. */
+async function reviewPage(app, text) {
+  await updateDraft(app, { text });
+  const capture = { ...(await submitDraft(app)), kind: "photo" };
+  const context = await app.database.read((connection) =>
+    getCaptureContext(app, connection, capture),
+  );
+  return {
+    capture,
+    items: applyItemEdits(
+      buildReview(classifyText(text, context), context).items,
+      {},
+    ),
+  };
+}
+
+async function addPage(app, text) {
+  const { capture, items } = await reviewPage(app, text);
+  await addReviewItems(app, capture, items);
+}
+
+async function addUnsorted(app, text) {
+  await updateDraft(app, { text });
+  return addDraftUnsorted(app);
+}
+
+test("a double tap on Add creates each task once", async () => {
+  const app = await createTestApp();
+  const { capture, items } = await reviewPage(app, "buy milk\nwash car");
+
+  await Promise.all([
+    addReviewItems(app, capture, items),
+    addReviewItems(app, capture, items),
+  ]);
+
+  expect(getBoardTasks(app)).toHaveLength(2);
+});
+
+test("indented lines are stored as steps in order", async () => {
+  const app = await createTestApp();
+
+  await addPage(app, "Pack for the trip\n  - passport\n  - charger");
+
+  expect(getBoardTasks(app)).toMatchObject([
+    { steps: [{ text: "Passport" }, { text: "Charger" }] },
+  ]);
+});
+
+test("Add unsorted keeps a starred line in Critical", async () => {
+  const app = await createTestApp();
+
+  await addUnsorted(app, "★ mend fence");
+
+  expect(getBoardTasks(app)).toMatchObject([{ zone: 1, unsorted: false }]);
+});
+
+test("a failed Add unsorted keeps the draft", async () => {
+  const app = await createTestApp();
+  await app.database.read((connection) =>
+    connection.execAsync("DROP TABLE weekEntries"),
+  );
+  jest.spyOn(console, "error").mockImplementationOnce(() => {});
+
+  await addUnsorted(app, "buy milk");
+
+  expect(app.stores.capture.getState().draft.text).toBe("buy milk");
+});
+
+test("Undo of sorting makes the tasks unsorted again", async () => {
+  const app = await createTestApp();
+  await addUnsorted(app, "scroll news");
+  await sortUnsortedTasks(app);
+
+  await app.stores.toast.getState().toast.action.onPress();
+
+  expect(getBoardTasks(app)).toMatchObject([{ zone: 2, unsorted: true }]);
+});
+
+test("a page that was added has only duplicates when it is reviewed again", async () => {
+  const line = fc.tuple(
+    fc.constantFrom("", "- ", "[x] ", "★ ", "\nLaunch:\n", "\nWednesday:\n"),
+    fc.constantFrom(
+      "call Sam",
+      "ring Sam",
+      "book venue",
+      "send report",
+      "send report draft",
+      "water plants",
+      "买牛奶",
+    ),
+    fc.constantFrom("", " tomorrow", " by the 20th", " every Friday"),
+  );
+  const pageText = fc
+    .array(line, { minLength: 1, maxLength: 6 })
+    .map((lines) => lines.map((parts) => parts.join("")).join("\n"));
+
+  await fc.assert(
+    fc.asyncProperty(pageText, fc.boolean(), async (text, isWeekClosed) => {
+      const app = await createTestApp();
+      await addPage(app, text);
+      if (isWeekClosed) await wrapUpWeek(app);
+      app.services.setCurrentTime("2027-01-14T09:00");
+
+      const { items } = await reviewPage(app, text);
+
+      expect(items.filter((item) => item.action !== "skip")).toEqual([]);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
