@@ -6,13 +6,23 @@ import { getTaskState, hasSameSourcePhrase } from "./taskOutcome";
 const OPEN_FIRST = ["open", "done", "archived", "binned"];
 const DONE_FIRST = ["done", "open", "archived", "binned"];
 
-/** Returns whether `draft` has a project header and `task` has only other project tags. */
-export function isInOtherProject(draft, task, tagIndex) {
-  if (!draft.projectName) return false;
-  const projectNames = task.tagNames
-    .filter(tagIndex.isProject)
-    .map(normalizeName);
-  return projectNames.length > 0 && !projectNames.includes(draft.projectName);
+/**
+ * Returns whether a draft and its matched task both have projects and share none. For the same
+ * title only the header counts, because a provider's tag guesses vary between scans.
+ */
+export function isInOtherProject(draft, { value: task, similarity }, tagIndex) {
+  const getProjectNames = ({ tagNames }) =>
+    tagNames.filter(tagIndex.isProject).map(normalizeName);
+  const draftNames =
+    similarity === Similarity.SAME
+      ? [draft.projectName].filter(Boolean)
+      : getProjectNames(draft);
+  const taskNames = getProjectNames(task);
+  return (
+    draftNames.length > 0 &&
+    taskNames.length > 0 &&
+    !draftNames.some((name) => taskNames.includes(name))
+  );
 }
 
 function getScheduleCost(draft, task, context) {

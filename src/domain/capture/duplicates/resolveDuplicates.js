@@ -70,7 +70,7 @@ function findTaskMatches(drafts, tagIndex, context) {
   const findMatches = (draft) =>
     index
       .findMatches(draft.fingerprint)
-      .filter(({ value }) => !isInOtherProject(draft, value, tagIndex));
+      .filter((match) => !isInOtherProject(draft, match, tagIndex));
   return new Map(drafts.map((draft) => [draft, findMatches(draft)]));
 }
 

@@ -1,5 +1,6 @@
 import { trimSeparators } from "../strings";
 import {
+  AFTERTHOUGHTS,
   CLOSING_PHRASES,
   CONNECTORS,
   DISCOURSE_MARKERS,
@@ -27,7 +28,8 @@ const HESITATION =
 const SUBJECT = createPhrasePattern(INTENT_SUBJECTS);
 const ADVERBS = `(?:${createAlternation(INTENT_ADVERBS)} ){0,2}`;
 const TRAILING_ADVERBS = `(?:${createAlternation(INTENT_ADVERBS.filter((word) => word !== "do"))} ){0,2}`;
-const INTENT = `(?:(?:${SUBJECT} )?${ADVERBS}${createPhrasePattern(INTENT_PHRASES)}|${SUBJECT} ${ADVERBS}${createPhrasePattern(MODAL_PHRASES)})[,:]? ${TRAILING_ADVERBS}`;
+/** Matches "I need to", "don't forget to" and the like, with the space that follows. */
+export const INTENT = `(?:(?:${SUBJECT} )?${ADVERBS}${createPhrasePattern(INTENT_PHRASES)}|${SUBJECT} ${ADVERBS}${createPhrasePattern(MODAL_PHRASES)})[,:]? ${TRAILING_ADVERBS}`;
 const MARKER = createPhrasePattern([...CONNECTORS, ...DISCOURSE_MARKERS]);
 const MARKERS = `(?:${MARKER}[,.!:]? ){0,6}`;
 const CLOSING = createPhrasePattern(CLOSING_PHRASES);
@@ -43,29 +45,24 @@ const MARKER_LEAD_IN = new RegExp(
 const CONNECTOR_LEAD_IN =
   /^(?:(?:and|then|also|oh|okay|ok so|don['’]?t forget(?: about)?),? ){1,4}/i;
 const FILLER_SENTENCE = new RegExp(
-  `^${MARKERS}(?:${MARKER}|${CLOSING})[.!?]?$`,
+  `^${MARKERS}(?:${MARKER}|${CLOSING}|thanks)[.!?]?$`,
   "i",
 );
+const AFTERTHOUGHT = createAlternation(AFTERTHOUGHTS);
 const TRAILING_FILLER = new RegExp(
-  `(?:,? ${MARKERS}${CLOSING.replace("|thanks", "")}(?: for now)?|,? (?:i think|i guess|as well|please)|, thanks)[.!?]?$`,
+  `(?:,? ${MARKERS}${CLOSING}(?: for now)?|,? ${AFTERTHOUGHT}|, thanks)[.!?]?$`,
   "i",
 );
-
-/** The source of a pattern for "I need to", "don't forget to" and the like, with a trailing space. */
-export const INTENT_SOURCE = INTENT;
+// The period of "p.m.", "15.1." or an ellipsis stays.
+const FINAL_PERIOD = /。$|(?<!\.[a-z]?| \d\d?\.\d\d?)\.$/i;
 
 export function removeHesitations(text) {
   return text.replace(HESITATION, "").trim() || text;
 }
 
-/** Returns the first `count` space-separated words in lower case, with their punctuation. */
-export function getLeadingWords(text, count) {
-  return text.split(" ", count).map((word) => word.toLowerCase());
-}
-
 /** Returns whether `text` starts with a verb and its object. */
 export function startsWithCommand(text) {
-  const [verb, object] = getLeadingWords(text, 2);
+  const [verb, object] = text.toLowerCase().split(" ", 2);
   if (!object || /^(?:and|or|of|&|is|are|was)$/.test(object)) return false;
   if (CLEAR_VERBS.has(verb)) return true;
   const isName = /^\S+ [A-Z][a-z]/.test(text) && /^[a-z]/.test(text);
@@ -102,9 +99,7 @@ export function isFiller(sentence) {
 export function removeFillers(clause) {
   const { text } = readLeadIn(clause);
   const finalPunctuation =
-    text === clause
-      ? /(?<![.\d]|\.[a-z])[.。]$|(?<=(?:^|[^.\d])\d{1,4})\.$/i
-      : /[.?]$/;
+    text !== clause && text.endsWith("?") ? /\?$/ : FINAL_PERIOD;
   const task = trimSeparators(
     text.replace(TRAILING_FILLER, "").replace(finalPunctuation, ""),
   );

@@ -120,9 +120,7 @@ export function readEntries(line, context) {
     readMarks(line.text).isDone;
   const isCheckedItem =
     startsWithDoneMark && (line.hasBullet || line.text.endsWith("~"));
-  const isListItem =
-    (line.hasBullet || startsWithDoneMark) &&
-    !/ (?:2[.)] |[☐☑☒])/.test(line.text);
+  const isListItem = line.hasBullet || startsWithDoneMark;
   const entries = isCheckedItem
     ? [createEntry(line.text)]
     : (splitUnderInlineHeading(line.text, isListItem, context) ??

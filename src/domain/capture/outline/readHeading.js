@@ -7,6 +7,7 @@ import {
   DONE_LABELS,
   LIST_NOUNS,
   LIST_TITLE_WORDS,
+  NAMED_LISTS,
   OPEN_LABELS,
   TITLE_SUFFIXES,
   URGENT_LABELS,
@@ -20,6 +21,8 @@ const MARKDOWN_HEADING = /^(?:#{1,6} |#{2,6}|#(?=\p{L}+$))(.+?)(?: #+)?$/u;
 // TaskPaper allows tags after the colon.
 const COLON_HEADING = /^(.+)[:：](?: @\S+)*$/;
 const DECORATED_HEADING = /^(?:={2,} ?(.+?) ?={2,}|-{2,} ?(.+?) ?-{2,})$/;
+const LEADING_MARK = /^(?:\* |\[x\]|[☑☒])/i;
+const UPPER_CASE_NAME = /^[A-Z][A-Z &/]+$/;
 const WEEK_TITLE = /^(?:week (?:of|commencing|starting|beginning)|w c) .*\d/;
 const POSSESSIVE_DAY = /^(\w+day|tomorrow)['’]s\b/i;
 
@@ -97,46 +100,91 @@ export function isNounPhrase(text) {
   );
 }
 
-/** Returns whether the two lines after `lines[index]` are list items at its indentation. */
+function isListItem(line) {
+  return line.hasBullet || Boolean(line.row) || LEADING_MARK.test(line.text);
+}
+
+/** Returns whether the lines after `lines[index]` are list items at its indentation. */
 function precedesList(lines, index) {
+  const nextLines = lines.slice(index + 1, index + 3);
+  const thirdLine = lines[index + 3];
+  // Two asterisks followed by a plain line are stars, not bullets.
+  const areStarred =
+    nextLines[0].text.startsWith("*") &&
+    thirdLine &&
+    !thirdLine.followsBlankLine &&
+    !isListItem(thirdLine);
   return (
-    [lines[index + 1], lines[index + 2]].every(
-      (line) =>
-        line &&
-        line.indent <= lines[index].indent + 1 &&
-        (line.hasBullet || line.row || /^(?:\* |\[x\]|[☑☒])/i.test(line.text)),
+    nextLines.length === 2 &&
+    !areStarred &&
+    nextLines.every(
+      (line) => isListItem(line) && line.indent <= lines[index].indent + 1,
     ) &&
-    [lines[index + 1], lines[index + 2]].some(
-      (line) => !readMarks(line.text).isDone,
+    nextLines.some((line) => !readMarks(line.text).isDone)
+  );
+}
+
+function isUpperCaseBlockStart(line, index, lines) {
+  const nextLine = lines[index + 1];
+  return (
+    line.followsBlankLine &&
+    UPPER_CASE_NAME.test(line.text) &&
+    nextLine?.followsBlankLine === false &&
+    /[a-z]/.test(nextLine.text)
+  );
+}
+
+/** One upper-case line may be an acronym ("MOT"); several that each start a block are headings. */
+function isUpperCaseHeading(lines, index) {
+  return (
+    isUpperCaseBlockStart(lines[index], index, lines) &&
+    lines.some(
+      (line, otherIndex) =>
+        otherIndex !== index && isUpperCaseBlockStart(line, otherIndex, lines),
     )
+  );
+}
+
+function isNamedListTitle(label, nextLine) {
+  const words = label.split(" ");
+  if (words.length < 2 || !TITLE_SUFFIXES.has(words.at(-1))) return false;
+  return (
+    !label.endsWith("list") ||
+    NAMED_LISTS.has(words.slice(-2).join(" ")) ||
+    nextLine.followsBlankLine ||
+    isListItem(nextLine)
   );
 }
 
 /** A line with no heading mark needs a known wording, or the position of a title. */
 function readUnmarkedHeading(lines, index, context) {
   const line = lines[index];
+  const label = normalizeLabel(line.text);
+  if (CLEAR_VERBS.has(label.split(" ")[0])) return null;
   const heading = classifyHeading(line.text, context);
   if (heading.isOnlyDay) return heading;
   if (line.hasBullet || index === lines.length - 1) return null;
   if (heading.kind === "status") return heading;
 
-  const label = normalizeLabel(line.text);
+  const startsList =
+    line.isBold ||
+    precedesList(lines, index) ||
+    isUpperCaseHeading(lines, index);
   const { isDone, isUrgent } = readMarks(line.text);
-  const startsList = line.isBold || precedesList(lines, index);
+  if (isUrgent || (isDone && index > 0)) return null;
   if (heading.kind !== "project")
     return index === 0 || startsList || /todo|this week/.test(label)
       ? heading
       : null;
-  if (isDone || isUrgent || !isNounPhrase(label)) return null;
-  if (
-    index === 0 &&
-    label.includes(" ") &&
-    TITLE_SUFFIXES.has(label.split(" ").at(-1))
-  )
+  if (isDone || !isNounPhrase(label)) return null;
+  if (index === 0 && isNamedListTitle(label, lines[1]))
     return { kind: "title", note: line.text };
+  const startsBlock =
+    line.followsBlankLine || line.isBold || lines[index - 1]?.hasBullet;
   return startsList &&
-    (line.followsBlankLine || line.isBold || lines[index - 1].hasBullet) &&
-    !heading.scheduleText
+    startsBlock &&
+    !heading.scheduleText &&
+    !/^[a-z]/.test(line.text)
     ? heading
     : null;
 }

@@ -7,7 +7,10 @@ import { removeBold, removeBullet } from "./readMarks";
 
 const TAB_WIDTH = 4;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const UNDERLINE = /^(?:[-=]{2,}|[—–─═]{2,})$/;
+// Under a heading, or under the header row of a Markdown table.
+const UNDERLINE = /^[|: ]{0,3}[-=—–─═][-=—–─═|: ]+$/;
+// Word exports its second-level bullet as the letter o.
+const WORD_BULLET = /^(\s*)o\t/;
 const CONTENT_CHARACTER = /[^\s\-=_*~#`|:+.,;•—–─═]/;
 
 const CLOCK = "\\d\\d?[:.]\\d\\d(?::\\d\\d)?(?: ?[AaPp]\\.?[Mm]\\.?)?";
@@ -25,13 +28,23 @@ const CHAT_PREFIX = new RegExp(
 // Two spaces separate the sender from the time, so this is tested before whitespace is collapsed.
 const SLACK_SENDER_LINE = new RegExp(`^[A-Z][a-z]+ [A-Z][a-z]+\\s{2}${CLOCK}$`);
 
+/** Splits a list that lost its line breaks: "1. wash car 2. call Sam", "☐ wash car ☑ call Sam". */
+function splitInlineList(rawText) {
+  if (/^[☐☑☒]/.test(rawText)) return rawText.split(/ (?=[☐☑☒] ?\p{L})/u);
+  const parts = rawText.split(/ (?=\d\d?[.)] )/);
+  const isNumberedInOrder = parts.every(
+    (part, index) => /^\d+[.)] /.test(part) && parseInt(part, 10) === index + 1,
+  );
+  return isNumberedInOrder ? parts : [rawText];
+}
+
 function measureIndent(rawText) {
   const [whitespace] = /^\s*/.exec(rawText);
   return whitespace.replace(/[\t\u3000]/g, " ".repeat(TAB_WIDTH)).length;
 }
 
 function readLine(rawText) {
-  const fullText = collapseWhitespace(rawText);
+  const fullText = collapseWhitespace(rawText.replace(WORD_BULLET, "$1• "));
   const chatPrefix = SLACK_SENDER_LINE.test(rawText.trim())
     ? fullText
     : (CHAT_PREFIX.exec(fullText)?.[0] ?? "");
@@ -56,7 +69,9 @@ export function readLines(text) {
   const lines = [];
   let followsBlankLine = true;
   let senderLine = null;
-  for (const rawText of removeInvisibleCharacters(text).split(LINE_BREAK)) {
+  for (const rawText of removeInvisibleCharacters(text)
+    .split(LINE_BREAK)
+    .flatMap(splitInlineList)) {
     const line = readLine(rawText);
     if (CONTENT_CHARACTER.test(line.text)) {
       lines.push({

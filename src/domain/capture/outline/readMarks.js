@@ -1,4 +1,6 @@
 import { trimSeparators } from "../strings";
+import { CLEAR_VERBS } from "../words/verbs";
+import { createAlternation } from "../words/wordList";
 
 const ISO_DATE = "\\d{4}-\\d\\d-\\d\\d";
 const TICK = "(?:[✓✔✅☑☒√]|🗸|🗹)\\ufe0f?";
@@ -6,9 +8,9 @@ const STAR = "(?:[★☆⭐✩✪✫✭✮✯✰✱✳❗‼＊]|🌟|🚨)\\ufe
 
 const BULLET_SYMBOL =
   "(?:[•◦▪▫‣⁃∙·●○◯■◆◇❖►▶▸➤➢➔→⇒»・\\uf0a7\\uf0b7]|🔹|🔸|👉)\\ufe0f?";
-const BULLET_PUNCTUATION = "[-=]>|[-–—]{1,2}(?!\\d)|[+>](?= |>|$)|o(?= [A-Z])";
+const BULLET_PUNCTUATION = "[-=]>|[-–—]{1,2}(?!\\d)|[+>](?= |>|$)";
 const NUMBERING = [
-  "\\d{1,3}(?:\\)|\\.\\)?(?!\\d)|[、．）]|(?: -|:)(?= ))",
+  "\\d{1,3}(?:\\)|\\.\\)?(?!\\d)|[、．）]|(?: ?-|:)(?= \\D))",
   "[(\\[]\\d{1,3}[)\\]]",
   "#\\d{1,2}[.):]?(?= )",
   "\\(?(?:[a-wyz]|[ivx]{2,4})[.)](?= )",
@@ -35,13 +37,15 @@ const DONE_MARKS = [
     "i",
   ),
   /^DONE (?=.)|(?<!\b(?:[Gg]et|GET|[Hh]ave|HAVE|be|BE|not|NOT|almost|nearly|half)\b.{0,40}) DONE[.!]?$/,
+  // Phone keyboards capitalize the first letter of a line.
+  new RegExp(`^X (?=${createAlternation(CLEAR_VERBS)} )`),
   /[\u0335\u0336]/g,
 ];
 const STRIKETHROUGH = /~~([^~]+)~~|^~([^~]+)~$/;
 
 const URGENT_WORD = "(?:urgent(?:ly)?|asap|a\\.s\\.a\\.p)";
 const NEGATION =
-  "(?:\\b(?:not|non|no|nothing|never|less|isnt|if)|n['’]t)[ -](?:(?:that|so|very|super|too|really|as|longer|at all|an?) )?";
+  "(?:\\b(?:not|non|no|nothing|never|less|isnt|if|if it['’]?s)|n['’]t)[ -](?:(?:that|so|very|super|too|really|as|longer|at all|an?) )?";
 const NAME_CONTINUATION = " (?:care|rocky|ferg|treatment cent)";
 const URGENT_PHRASE = `(?:(?:it['’]s|it is|that['’]s|this is|is) )?(?:(?:very|super|really) )?\\b(?=[ua])(?<!${NEGATION}|[/._-])(?:${URGENT_WORD}|as soon as possible)(?![\\w/@-]|\\.\\w|${NAME_CONTINUATION})`;
 // Case-sensitive: a capitalized word after a mid-line "ASAP" or "Urgent" makes it a name.
@@ -53,7 +57,7 @@ const URGENT_WORD_MARK = new RegExp(
 );
 const URGENT_MARKS = [
   new RegExp(`^\\(A\\) (?:${ISO_DATE} )?|[\\[(][!*][\\])]| \\(A\\)$`),
-  new RegExp(STAR, "g"),
+  new RegExp(`(?<!\\d)${STAR}|${STAR}$`, "g"),
   /[!！]{2,}|^! /g,
   /^\*{1,3}(?!\.)|(?<![ ][A-C])\*{1,3}$/g,
   / @(?:flagged|flag|high|priority\((?:1|high)\))(?!\S)/i,

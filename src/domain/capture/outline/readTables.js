@@ -51,10 +51,11 @@ function readHeaderRow(line) {
     const roles = columns.map(({ role }) => role).filter(Boolean);
     const namedCount = columns.filter(({ name }) => name).length;
     const hasTitle = roles.includes("title") || roles.includes("fallbackTitle");
-    const isMarkdownRow = line.text.startsWith("|");
+    const isMarkdownHeader =
+      delimiter === "|" && columns.length > 0 && line.isUnderlined;
     if (
-      hasTitle &&
-      (isMarkdownRow || roles.length >= Math.max(2, namedCount / 2))
+      isMarkdownHeader ||
+      (hasTitle && roles.length >= Math.max(2, namedCount / 2))
     )
       return { delimiter, columns };
   }
@@ -78,6 +79,19 @@ function inferRole(cell, context) {
   return isVerb(splitWords(cell)[0]) ? "title" : "fallbackTitle";
 }
 
+/** In a column with an unknown name, text is the title only if no named column gives one. */
+function readCell(text, column, context) {
+  if (column?.role) return { ...column, text };
+  const role = inferRole(text, context);
+  const isText = role === "title" || role === "fallbackTitle";
+  // "Created" and "Start" columns hold dates that are not deadlines.
+  return {
+    name: column?.name,
+    text,
+    role: isText ? "otherText" : role === "status" ? role : null,
+  };
+}
+
 function isFlagSet(cell, flagName, labelSets) {
   const label = normalizeLabel(cell.text);
   const marks = readMarks(cell.text);
@@ -91,7 +105,7 @@ function isFlagSet(cell, flagName, labelSets) {
 function readRow(allCells, context) {
   const cells = allCells.filter(({ text }) => text);
   const getCells = (role) => cells.filter((cell) => cell.role === role);
-  const [titleCell] = [...getCells("title"), ...getCells("fallbackTitle")];
+  const [titleCell] = ["title", "fallbackTitle", "otherText"].flatMap(getCells);
   if (!titleCell) return null;
   const deadlineCells = getCells("deadline")
     .filter(({ text }) => parseStandaloneSchedule(text, context))
@@ -167,12 +181,12 @@ export function readTables(lines, context) {
     if (texts.length === 0 && line.followsBlankLine) table = null;
     const cells =
       texts.length > 0
-        ? texts.map((text, columnIndex) => ({
-            ...table.columns[columnIndex],
-            text,
-          }))
+        ? texts.map((text, columnIndex) =>
+            readCell(text, table.columns[columnIndex], context),
+          )
         : readHeaderlessCells(lines, index, context);
     const rowFields = readRow(cells, context);
-    return rowFields ? { ...line, ...rowFields, indent: 0 } : line;
+    const indent = line.hasBullet ? line.indent : 0;
+    return rowFields ? { ...line, ...rowFields, indent } : line;
   });
 }

@@ -5,8 +5,7 @@ export const LOOKAROUND_LENGTH = 120;
 const ENCLOSED_TEXT =
   /\([^()]{0,200}\)|\[[^[\]]{0,200}\]|"[^"]{0,200}"|“[^“”]{0,200}”|`[^`]{0,200}`|&#?\w{1,8};|https?:\/\/\S*[^\s.,;]/g;
 const SEMICOLON = /[;；](?![-]?\))| [•·] /g;
-const SENTENCE_END =
-  /[;；](?![-]?\))| [•·] |[。！？]|[.!?…](?= )| (?=[2-9]\) |[☐☑☒])/g;
+const SENTENCE_END = /[;；](?![-]?\))| [•·] |[。！？]|[.!?…](?= )/g;
 
 /** Returns `text` with brackets, quotations and URLs overwritten, so nothing splits inside them. */
 export function maskEnclosedText(text) {

@@ -24,8 +24,8 @@ const NOT_A_TIME = `(?! ?${MERIDIEM}(?![a-z])|[:.]\\d)`;
 const RANGE_END = `[-–]${DAY}| ?[-–] ?${MONTH} ${DAY}`;
 // A year outside `YEAR` is matched so that "July 4, 1776" is rejected as a whole.
 const OPTIONAL_YEAR = "(?:,? ((?:1[4-9]|20)\\d\\d)(?! words))?";
-// In "quiz 2 Feb 20" the day follows the month, and in "2 may be late" there is no month.
-const NO_DAY_OR_VERB = `(?!\\.? ${DAY}\\b${NOT_A_TIME}| (?:be|have|need|not)\\b)`;
+// In "quiz 2 Feb 20" the day follows the month.
+const NO_FOLLOWING_DAY = `(?!\\.? ${DAY}\\b${NOT_A_TIME})`;
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
 const NUMERIC_IDIOM = /^(?:24\/7|7\/11|9\/11)$/;
 
@@ -49,7 +49,10 @@ function createDate(yearText, monthIndex, day, now) {
   const hasPassed =
     differenceInCalendarDays(now, new Date(currentYear, monthIndex, day)) >
     MAX_OVERDUE_DAYS;
-  const impliedYear = hasPassed ? currentYear + 1 : currentYear;
+  const impliedYear =
+    hasPassed || !isExists(currentYear, monthIndex, day)
+      ? currentYear + 1
+      : currentYear;
   const year = yearText ? Number(yearText.padStart(4, "20")) : impliedYear;
   return year >= currentYear - 1 && isExists(year, monthIndex, day)
     ? new Date(year, monthIndex, day)
@@ -78,7 +81,7 @@ function getNextDayOfMonth(now, day) {
 function readMonthNameDate({ year, month, day, rangeEnd }, now) {
   const date = createDate(year, parseMonthIndex(month), parseNumber(day), now);
   // "Call Jan first" names a person.
-  const requires = /^first$/i.test(day)
+  const requires = /^(?:jan|april|may|june) first$/i.test(`${month} ${day}`)
     ? Requires.PREPOSITION
     : Requires.ADVERBIAL_POSITION;
   return date && { requires, date, keepInTitle: Boolean(rangeEnd) };
@@ -105,7 +108,7 @@ export const calendarDateParsers = [
       readMonthNameDate({ year, month, day, rangeEnd }, now),
   ),
   createParser(
-    `(?:the )?(${DIGIT_ORDINAL}|${DAY_NUMBER}|${WORD_ORDINAL}(?= of))([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_DAY_OR_VERB}(?:-(${YEAR}|\\d\\d)|${OPTIONAL_YEAR})`,
+    `(?:the )?(${DIGIT_ORDINAL}|${DAY_NUMBER}|${WORD_ORDINAL}(?= of))([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_FOLLOWING_DAY}(?:-(${YEAR}|\\d\\d)|${OPTIONAL_YEAR})`,
     ([, day, rangeEnd, month, hyphenatedYear, year], { now }) =>
       readMonthNameDate(
         { year: hyphenatedYear ?? year, month, day, rangeEnd },

@@ -97,7 +97,7 @@ function readDay(form, dayText) {
 }
 
 /**
- * Returns `{ start, end, frequency, day }` for the repeat phrase in `text`, or null.
+ * Returns `{ start, end, frequency, day, isRemovable }` for the repeat phrase in `text`, or null.
  * `frequency` is null for an unsupported repeat, and `day` is null if the phrase names none.
  */
 export function findRecurrence(text, isKnownSchedule) {
@@ -120,6 +120,7 @@ export function findRecurrence(text, isKnownSchedule) {
       end,
       frequency: form.frequency,
       day: readDay(form, match[1] ?? match[2]),
+      isRemovable: !/(?:twice|times|\dx) $/i.test(text.slice(0, start)),
     };
   }
   return null;

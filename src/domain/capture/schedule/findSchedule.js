@@ -1,12 +1,13 @@
-import { Chrono } from "chrono-node/en";
+import { Chrono } from "chrono-node";
 import { addDays } from "date-fns/addDays";
 
-import { joinParts, trimSeparators } from "../strings";
+import { joinParts } from "../strings";
 import { calendarDateParsers } from "./calendarDateParsers";
 import { findRecurrence } from "./findRecurrence";
 import { readSurroundings } from "./readSurroundings";
-import { getEndIndex, isPartOfTitle, refiners } from "./refiners";
+import { getEndIndex, refiners } from "./refiners";
 import { relativeDateParsers } from "./relativeDateParsers";
+import { isPartOfTitle, maskSpan, removeSpans } from "./removePhrases";
 import { resolveDeadline } from "./resolveDeadline";
 import { timeParsers } from "./timeParsers";
 
@@ -14,16 +15,7 @@ import { timeParsers } from "./timeParsers";
 const MAX_SEARCH_LENGTH = 1000;
 // An offset that changes the weekday, the day of the month and the month.
 const COMPARISON_OFFSET_DAYS = 38;
-const PLACEHOLDER = "\u0001";
-const PLACEHOLDER_RUN = new RegExp(
-  `${PLACEHOLDER}(?:[ ,]{0,2}${PLACEHOLDER})*`,
-  "g",
-);
-const PLACEHOLDER_IN_BRACKETS = new RegExp(`[(\\[]${PLACEHOLDER}[)\\]]`, "g");
-const PLACEHOLDER_WITH_SEPARATORS = new RegExp(
-  `( ?[-–—,:|])? ?${PLACEHOLDER}( ?[-–—,:|.!?)])?`,
-  "g",
-);
+const QUOTATION = / ["“][^"“”]{1,80}["”]/g;
 
 // chrono's default parsers are left out: they find dates in "sat nav" and "read for 30 min".
 const chrono = new Chrono({
@@ -31,90 +23,84 @@ const chrono = new Chrono({
   refiners,
 });
 
-/** Overwrites a span with placeholders, which keeps the indexes of the other spans valid. */
-function maskSpan(text, { start, end }) {
-  return (
-    text.slice(0, start) + PLACEHOLDER.repeat(end - start) + text.slice(end)
-  );
-}
-
-function removeSpans(text, spans) {
-  if (spans.length === 0) return text;
-  const remainder = spans
-    .reduce(maskSpan, text)
-    .replace(PLACEHOLDER_RUN, PLACEHOLDER)
-    .replace(PLACEHOLDER_IN_BRACKETS, PLACEHOLDER)
-    .replace(
-      PLACEHOLDER_WITH_SEPARATORS,
-      (match, before, after) => after ?? before ?? "",
-    )
-    .replace(/\(,? /, "(");
-  return trimSeparators(
-    trimSeparators(remainder).replace(/(?: is| are)?(?: due)?\.?$/i, ""),
-  );
-}
-
-function parseSchedule(
+/** Returns `{ result, start, end, hasDueKeyword, isRemovable }` for each date or time in `text`. */
+function findPhrases(
   text,
   { capturedAt, locale, weekStartsOn },
   isKnownSchedule,
 ) {
-  const searchText = text.slice(0, MAX_SEARCH_LENGTH);
+  const options = { now: capturedAt, locale, weekStartsOn, isKnownSchedule };
+  return chrono.parse(text, capturedAt, options).map((result) => {
+    const end = getEndIndex(result);
+    const surroundings = readSurroundings(text, result.index, end);
+    const { phraseStart, hasDueKeyword } = surroundings;
+    return {
+      result,
+      start: phraseStart,
+      end,
+      hasDueKeyword,
+      isRemovable: !isPartOfTitle(result, surroundings),
+    };
+  });
+}
+
+/** Returns the likeliest date phrase and, if that has no time, the first phrase without a date. */
+function selectPhrases(phrases) {
+  const datePhrases = phrases.filter(({ result }) =>
+    result.start.isCertain("day"),
+  );
+  const datePhrase =
+    datePhrases.find(
+      ({ hasDueKeyword, isRemovable }) => hasDueKeyword && isRemovable,
+    ) ??
+    datePhrases.find(({ isRemovable }) => isRemovable) ??
+    datePhrases[0];
+  if (datePhrase?.result.start.isCertain("hour")) return [datePhrase];
+  return [
+    datePhrase,
+    phrases.find((phrase) => !datePhrases.includes(phrase)),
+  ].filter(Boolean);
+}
+
+function parseSchedule(text, context, isKnownSchedule) {
+  const searchText = text
+    .slice(0, MAX_SEARCH_LENGTH)
+    .replace(QUOTATION, (quotation) => ` ${"x".repeat(quotation.length - 1)}`);
   const repeat = findRecurrence(searchText, isKnownSchedule);
   const recurrence = repeat?.frequency ? repeat : null;
-  const dateText = repeat ? maskSpan(searchText, repeat) : searchText;
-  const results = chrono.parse(dateText, capturedAt, {
-    now: capturedAt,
-    locale,
-    weekStartsOn,
-    isKnownSchedule,
-  });
-  if (results.length === 0 && !recurrence) return null;
+  const phrases = selectPhrases(
+    findPhrases(
+      repeat ? maskSpan(searchText, repeat) : searchText,
+      context,
+      isKnownSchedule,
+    ),
+  );
+  if (phrases.length === 0 && !recurrence) return null;
 
-  const getSurroundings = (result) =>
-    readSurroundings(dateText, result.index, getEndIndex(result));
-  const dateResults = results.filter(({ start }) => start.isCertain("day"));
-  const dateResult =
-    dateResults.find(
-      (result) =>
-        getSurroundings(result).hasDueKeyword &&
-        !isPartOfTitle(dateText, result),
-    ) ??
-    dateResults.find((result) => !isPartOfTitle(dateText, result)) ??
-    dateResults[0];
-  const undatedResult = results.find(({ start }) => !start.isCertain("day"));
-  const usedResults = dateResult?.start.isCertain("hour")
-    ? [dateResult]
-    : [dateResult, undatedResult].filter(Boolean);
-  const timeResult = usedResults.find(({ start }) => start.isCertain("hour"));
-
+  const results = phrases.map(({ result }) => result);
+  const dateResult = results.find(({ start }) => start.isCertain("day"));
+  const timeResult = results.find(({ start }) => start.isCertain("hour"));
   const deadlineText = joinParts(
-    usedResults.map((result) => result.text),
+    results.map((result) => result.text),
     " ",
   );
   const recurrenceText =
     recurrence && text.slice(recurrence.start, recurrence.end);
   const phrase = joinParts([recurrenceText, deadlineText], "; ");
-  const spans = usedResults
-    .filter((result) => !isPartOfTitle(dateText, result))
-    .map((result) => ({
-      start: getSurroundings(result).phraseStart,
-      end: getEndIndex(result),
-    }));
+  const removableSpans = [recurrence, ...phrases].filter(
+    (span) => span?.isRemovable,
+  );
   return {
     ...resolveDeadline(
       { dateResult, timeResult, recurrence, phrase },
-      capturedAt,
+      context.capturedAt,
     ),
     phrase,
     deadlineText,
     recurrenceText,
     hasDate: Boolean(dateResult),
     hasTime: Boolean(timeResult),
-    remainingText: removeSpans(
-      text,
-      recurrence ? [recurrence, ...spans] : spans,
-    ),
+    remainingText: removeSpans(text, removableSpans),
   };
 }
 

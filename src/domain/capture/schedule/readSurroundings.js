@@ -39,6 +39,7 @@ export function readSurroundings(text, start, end) {
     preposition: preposition?.[0].trim().toLowerCase() ?? null,
     hasDueKeyword: Boolean(preposition?.[1]),
     isDirectObject: isVerb(previousWord) && start === previousWord.length + 1,
+    isBeforeLastWord: nextWord !== "" && secondNextWord === undefined,
     isClauseStart: previousWord === "",
     isClauseEnd:
       !isPossessive &&

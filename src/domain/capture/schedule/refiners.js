@@ -1,12 +1,13 @@
 import { splitWords } from "../strings";
 import {
   CLAUSE_CONNECTORS,
-  COUNTED_NOUNS,
   NON_DATE_WORD_PAIRS,
   NON_DEADLINE_PREFIXES,
   NUMBER_LABELS,
-  TIME_ZONES,
+  RANKED_NOUNS,
+  UNITS,
 } from "../words/dates";
+import { isVerb } from "../words/verbs";
 import { KEEP_IN_TITLE, Requires } from "./createParser";
 import { readSurroundings } from "./readSurroundings";
 
@@ -51,15 +52,21 @@ function hasOtherMeaning(text, result) {
   );
   const words = splitWords(result.text);
   const isOnlyNumbers = !/[a-z]|\d{4}/i.test(result.text);
-  const endsWithNumber =
-    /\d(?:st|nd|rd|th)?$/i.test(result.text) && !/:|\d{4}/.test(result.text);
-  const isLeadingDate =
-    result.index === 0 && /^[a-z]{3}/i.test(result.text) && words[0] !== "the";
+  const isTitleOfWork =
+    (previousWord === "watch" || previousWord === "read") &&
+    /^[A-Z][a-z]/.test(result.text) &&
+    (nextWord !== "" || words.length > 2);
   return (
     NON_DATE_WORD_PAIRS.has(`${previousWord} ${words[0]}`) ||
     NON_DATE_WORD_PAIRS.has(`${words.at(-1)} ${nextWord}`) ||
+    isTitleOfWork ||
     (isOnlyNumbers && NUMBER_LABELS.has(previousWord)) ||
-    (endsWithNumber && !isLeadingDate && COUNTED_NOUNS.has(nextWord))
+    (/\d$/.test(result.text) && UNITS.has(nextWord)) ||
+    (/^(?:the )?\d+[a-z]{2}$/i.test(result.text) &&
+      RANKED_NOUNS.has(nextWord) &&
+      !result.start.isCertain("hour")) ||
+    (result.text.endsWith(" may") &&
+      (isVerb(nextWord) || /^(?:be|have|need|not)$/.test(nextWord)))
   );
 }
 
@@ -213,28 +220,6 @@ function removeNonDeadlines({ text, option }, results) {
       return false;
     return meetsRequirement(getRequirement(result), surroundings);
   });
-}
-
-/** Returns whether removing `result` from `text` would change what the title says. */
-export function isPartOfTitle(text, result) {
-  const {
-    preposition,
-    previousWord,
-    nextWord,
-    isPossessive,
-    isClauseEnd,
-    isDirectObject,
-  } = readSurroundings(text, result.index, getEndIndex(result));
-  const isModifier =
-    !isClauseEnd && /^(?:for|before)|the$/.test(preposition ?? "");
-  return (
-    result.tags().has(KEEP_IN_TITLE) ||
-    isPossessive ||
-    isModifier ||
-    (isDirectObject && previousWord === "plan") ||
-    preposition === "until" ||
-    (result.start.isCertain("hour") && TIME_ZONES.has(nextWord))
-  );
 }
 
 export const refiners = [

@@ -1,4 +1,5 @@
-import { parseDate } from "chrono-node/en";
+import { parseDate } from "chrono-node";
+import { addBusinessDays } from "date-fns/addBusinessDays";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { addWeeks } from "date-fns/addWeeks";
@@ -23,6 +24,7 @@ import {
   MONTH,
   NUMBER_WORD,
   parseMonthIndex,
+  parseNumber,
   parseWeekday,
   WEEKDAY,
 } from "./patterns";
@@ -30,9 +32,10 @@ import {
 const FRIDAY = 5;
 const SATURDAY = 6;
 const TOMORROW = createAlternation(TOMORROW_PHRASES);
-const END_OF = "(?:the )?end[ -]of[ -](?:the |this )?";
+const END_OF = "(?:the )?(?:end[ -]of|last day of)[ -](?:the |this )?";
 const COUNT = `(?:\\d{1,3}|a couple of|an?|${NUMBER_WORD})`;
-const DAY_SPAN = `${COUNT} (?:day|week|month)s?`;
+const DAY_SPAN = `${COUNT} (?:day|week|wk|month)s?`;
+const VAGUE_PREFIX = "(?:later |sometime |some time |early )?";
 
 function getWeekdayOnOrAfter(date, weekday) {
   return date.getDay() === weekday ? date : nextDay(date, weekday);
@@ -58,6 +61,10 @@ function getNextMonthEnd(now, monthIndex) {
   );
 }
 
+function addSpan(date, span) {
+  return parseDate(`in ${span.replace(/wk/i, "week")}`, date);
+}
+
 /** Rows of `[source, requires, getDate(options, match)]`. */
 const RELATIVE_PHRASES = [
   [createAlternation(TODAY_PHRASES), Requires.NOTHING, ({ now }) => now],
@@ -79,7 +86,7 @@ const RELATIVE_PHRASES = [
     ({ now }, [, name]) => getWeekdayOnOrAfter(now, parseWeekday(name)),
   ],
   [
-    `next (?:week,? (?:on )?)?(${WEEKDAY})|(${WEEKDAY}) (?:of )?next week`,
+    `ne?xt (?:week,? (?:on )?)?(${WEEKDAY})|(${WEEKDAY}) (?:of )?next week`,
     Requires.ADVERBIAL_POSITION,
     (options, match) =>
       getWeekdayOfNextWeek(options, parseWeekday(match[1] ?? match[2])),
@@ -92,7 +99,7 @@ const RELATIVE_PHRASES = [
   ],
   [`a week from ${TOMORROW}`, Requires.NOTHING, ({ now }) => addDays(now, 8)],
   [
-    `${END_OF}week|eow|(?:later |sometime )?this week`,
+    `${END_OF}week|eow|${VAGUE_PREFIX}this week`,
     Requires.ADVERBIAL_POSITION,
     getEndOfWeek,
   ],
@@ -102,7 +109,7 @@ const RELATIVE_PHRASES = [
     (options) => getWeekdayOfNextWeek(options, FRIDAY),
   ],
   [
-    `${END_OF}month|eom|(?:later |sometime )?this month`,
+    `${END_OF}month|eom|${VAGUE_PREFIX}this month`,
     Requires.CLAUSE_END,
     ({ now }) => lastDayOfMonth(now),
   ],
@@ -113,7 +120,7 @@ const RELATIVE_PHRASES = [
     ({ now }) => lastDayOfMonth(addMonths(now, 1)),
   ],
   [
-    `${END_OF}(${MONTH})`,
+    `(?:${END_OF}|end )(${MONTH})`,
     Requires.CLAUSE_END,
     ({ now }, [, name]) => getNextMonthEnd(now, parseMonthIndex(name)),
   ],
@@ -133,6 +140,7 @@ const RELATIVE_PHRASES = [
     Requires.ADVERBIAL_POSITION,
     getWeekend,
   ],
+  ["year[ -]end", Requires.PREPOSITION, ({ now }) => lastDayOfYear(now)],
   ["the weekend", Requires.PREPOSITION, getWeekend],
   [
     "next weekend",
@@ -141,14 +149,24 @@ const RELATIVE_PHRASES = [
   ],
   ["in a fortnight", Requires.CLAUSE_END, ({ now }) => addWeeks(now, 2)],
   [
-    `next (?:week|month)|(?:in|within) ${DAY_SPAN}`,
+    `${VAGUE_PREFIX}ne?xt (week|wk|month)`,
     Requires.CLAUSE_END,
-    ({ now }, [text]) => parseDate(text, now),
+    ({ now }, [, unit]) => addSpan(now, `1 ${unit}`),
+  ],
+  [
+    `(?:in|within) (${DAY_SPAN})(?:['’]?s? time)?`,
+    Requires.CLAUSE_END,
+    ({ now }, [, span]) => addSpan(now, span),
+  ],
+  [
+    `(?:in|within) (\\d\\d?|${NUMBER_WORD}) (?:business|working) days?`,
+    Requires.CLAUSE_END,
+    ({ now }, [, count]) => addBusinessDays(now, parseNumber(count)),
   ],
   [
     `(${DAY_SPAN}) from (?:now|today)`,
     Requires.NOTHING,
-    ({ now }, [, span]) => parseDate(`in ${span}`, now),
+    ({ now }, [, span]) => addSpan(now, span),
   ],
 ];
 

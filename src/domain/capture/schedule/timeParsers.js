@@ -1,5 +1,7 @@
-import { Meridiem, parse } from "chrono-node/en";
+import { Meridiem, parse } from "chrono-node";
 
+import { splitWords } from "../strings";
+import { AMOUNT_VERBS } from "../words/dates";
 import { createParser, Requires } from "./createParser";
 import { DAY_PART, MERIDIEM, NUMBER_WORD, parseNumber } from "./patterns";
 
@@ -24,6 +26,13 @@ function createExactTime(hour, minute) {
   return { hour, minute, meridiem: hour < 12 ? Meridiem.AM : Meridiem.PM };
 }
 
+function createMeridiemTime(hour, minute, meridiemText) {
+  return createExactTime(
+    (hour % 12) + (/^p/i.test(meridiemText) ? 12 : 0),
+    minute,
+  );
+}
+
 function readClockTime(hourText, minuteText) {
   const [hour, minute] = [Number(hourText), Number(minuteText)];
   return hour > 11 || hourText.startsWith("0")
@@ -38,7 +47,27 @@ function readSpokenTime(hourText, minuteText = "") {
   };
 }
 
+function readBareHour(match) {
+  const [, preposition = "", hour, minute] = match;
+  const canBeAmount =
+    /^around$/i.test(preposition) ||
+    AMOUNT_VERBS.has(splitWords(match.input)[0]) ||
+    /\b(?:\d+|one) by /i.test(match.input);
+  return {
+    requires: canBeAmount ? Requires.ADJACENT_PHRASE : Requires.CLAUSE_END,
+    ...readSpokenTime(hour, minute),
+  };
+}
+
 export const timeParsers = [
+  // Alone, "5p" is a coin and "4a" a room.
+  createParser(
+    `(${HOUR_12})(?::(${MINUTE}))?([ap])(?!\\.m)`,
+    ([, hour, minute = 0, meridiem]) => ({
+      requires: Requires.ADJACENT_PHRASE,
+      ...createMeridiemTime(Number(hour), Number(minute), meridiem),
+    }),
+  ),
   createParser(
     `(?:${RANGE_START})?${CLOCK_12} ?${MERIDIEM}`,
     ([text], { now }) => {
@@ -55,10 +84,10 @@ export const timeParsers = [
     `(${NUMBER_WORD})(?: (fifteen|thirty|forty five))? (${MERIDIEM})`,
     ([, hourText, minuteText, meridiem]) => {
       const { hour, minute } = readSpokenTime(hourText, minuteText);
-      const hourOffset = /^p/i.test(meridiem) ? 12 : 0;
+
       return {
         requires: Requires.NOTHING,
-        ...createExactTime((hour % 12) + hourOffset, minute),
+        ...createMeridiemTime(hour, minute, meridiem),
       };
     },
   ),
@@ -79,13 +108,8 @@ export const timeParsers = [
     }),
   ),
   createParser(
-    `(at|by|around|before) (${SPOKEN_HOUR})(?: (fifteen|thirty|forty five))?(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`,
-    ([, preposition, hour, minute]) => ({
-      requires: /^at$/i.test(preposition)
-        ? Requires.CLAUSE_END
-        : Requires.ADJACENT_PHRASE,
-      ...readSpokenTime(hour, minute),
-    }),
+    `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})(?: (fifteen|thirty|forty five))?(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`,
+    readBareHour,
   ),
   createParser(`(${SPOKEN_HOUR}) o['’]?clock`, ([, hour]) => ({
     requires: Requires.CLAUSE_END,
@@ -108,7 +132,7 @@ export const timeParsers = [
     ...createExactTime(23, 59),
   })),
   createParser(
-    `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime`,
+    `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime|eve`,
     () => ({ requires: Requires.ADJACENT_PHRASE }),
   ),
   // After a distance, the duration is a goal: "run 5k in 30 minutes".

@@ -58,29 +58,39 @@ export const NON_DEADLINE_PREFIXES = parseSet(`
 
 /** Word pairs in which a date word is part of a name or has another meaning. */
 export const NON_DATE_WORD_PAIRS = parseSet(`
-  black friday, good friday, casual friday, freaky friday, tgi friday, cyber monday, blue monday,
-  meatless monday, easter monday, taco tuesday, giving tuesday, super tuesday, ruby tuesday,
-  fat tuesday, shrove tuesday, patch tuesday, ash wednesday, watch wednesday, binge wednesday,
-  throwback thursday, palm sunday, easter sunday, sunday school, sunday times, sunday roast,
-  sunday paper, sunday best, sunday scaries, wednesday addams, monday board, usa today,
-  psychology today, today show, tonight show, for sat, take sat, practice sat, in sun, full sun,
-  more sun, get sun, get wed, this 1st, it 1st, come 1st, finish 1st, finish 2nd, finish 3rd,
-  look at, looking at, aim at, priced at, cap at, capped at`);
+  black friday, good friday, casual friday, freaky friday, tgi friday, cyber monday,
+  blue monday, meatless monday, easter monday, taco tuesday, giving tuesday, super tuesday,
+  ruby tuesday, fat tuesday, shrove tuesday, patch tuesday, ash wednesday, watch wednesday,
+  binge wednesday, throwback thursday, palm sunday, easter sunday, sunday school, sunday times,
+  sunday roast, sunday paper, sunday best, sunday scaries, wednesday addams, monday board,
+  usa today, psychology today, today show, tonight show, for sat, take sat, practice sat,
+  in sun, full sun, more sun, get sun, get wed, this 1st, it 1st, come 1st, finish 1st,
+  finish 2nd, finish 3rd, look at, looking at, aim at, priced at, cap at, capped at, text mon,
+  call mon, email mon`);
 
 /** A number after one of these is an identifier or a score: "chapter 3/4". */
 export const NUMBER_LABELS = parseSet(`
-  chapter, chapters, ch, page, pages, p, pp, pg, part, parts, step, steps, section, sections, exercise,
-  exercises, ex, question, questions, problem, problems, unit, units, size, score, scored, rate, rated,
-  rating, version, v, ios, android, python, node, room, apt, flat, suite, grade, year, level, episode,
-  season, ratio, split, mix, odds, scale, verse, psalm, psalms, genesis, romans, proverbs, corinthians,
-  isaiah, under, sub, pace, timestamp, in`);
+  chapter, chapters, ch, page, pages, p, pp, pg, part, parts, step, steps, section, sections,
+  exercise, exercises, ex, question, questions, problem, problems, unit, units, size, score,
+  scored, rate, rated, rating, version, v, ios, android, python, node, room, apt, flat, suite,
+  grade, year, level, episode, season, ratio, split, mix, odds, scale, verse, psalm, psalms,
+  genesis, romans, proverbs, corinthians, isaiah, under, sub, pace, timestamp`);
 
-/** A number before one of these is a quantity or a rank: "1/2 cup", "3rd floor". */
-export const COUNTED_NOUNS = parseSet(`
+/** A number before one of these is a quantity: "1/2 cup". */
+export const UNITS = parseSet(`
   cup, cups, tsp, tbsp, inch, inches, lb, lbs, oz, kg, mm, cm, ft, gallon, mile, miles, km, pound,
-  pounds, percent, dollars, degrees, times, people, guests, pages, hour, hours, min, mins, minutes,
-  days, weeks, floor, grade, birthday, bday, anniversary, edition, draft, street, st, avenue, ave,
-  round, quarter, period, time, place, century, party, attempt, coat, dose, interview, chapter`);
+  pounds, percent, dollars, degrees, times, people, guests, hour, hours, min, mins, minutes, days,
+  weeks`);
+
+/** An ordinal before one of these is a rank: "3rd floor". */
+export const RANKED_NOUNS = parseSet(`
+  floor, grade, birthday, bday, anniversary, edition, draft, street, st, avenue, ave, round, quarter,
+  period, time, place, century, attempt, coat, dose, chapter`);
+
+/** After one of these, "by 5" is an amount and not a time. */
+export const AMOUNT_VERBS = parseSet(
+  `increase, decrease, reduce, raise, lower, cut, bump, grow, extend, shorten, multiply, divide, scale, improve`,
+);
 
 /** Words that cannot continue a noun phrase, so a date before one ends its clause. */
 export const CLAUSE_CONNECTORS = parseSet(`

@@ -18,13 +18,16 @@ export const MONEY = `
 export const HEALTH = `
   doctor, dr, gp, dentist, dental, orthodontist, optician, optometrist, dermatologist, derm,
   pediatrician, cardiologist, urologist, gynecologist, obgyn, psychiatrist, chiropractor, chiro,
-  therapist, therapy, counselor, counseling, counselling, physio, physiotherapy, physical, hospital,
-  clinic, surgery, medical, health, healthy, healthcare, medicine, medication, meds, pill, prescription,
-  rx, pharmacy, insulin, inhaler, antibiotic, vaccine, vaccination, immunization, flu shot, flu jab,
-  blood, bloodwork, mri, x ray, xray, ultrasound, mammogram, colonoscopy, smear, checkup, check up,
-  eye test, vet, gym, workout, work out, exercise, yoga, pilates, jog, jogging, go running, a run,
-  morning run, a walk, 5k, 10k, marathon, cardio, fitness, weights, lose weight, strength training,
-  meditate, meditation, mindfulness, sleep, diet, meal prep, meal plan, quit smoking, take vitamin`;
+  therapist, therapy, counselor, counseling, counselling, physio, physiotherapy, physical,
+  hospital, clinic, surgery, medical, health, healthy, healthcare, medicine, medication, meds,
+  pill, prescription, rx, pharmacy, insulin, inhaler, antibiotic, vaccine, vaccination,
+  immunization, flu shot, flu jab, blood, bloodwork, mri, x ray, xray, ultrasound, mammogram,
+  colonoscopy, smear, checkup, check up, eye test, vet, gym, workout, work out, exercise, yoga,
+  pilates, jog, jogging, go running, a run, morning run, a walk, 5k, 10k, cardio, fitness,
+  weights, lose weight, strength training, meditate, meditation, mindfulness, sleep, diet,
+  meal prep, meal plan, quit smoking, take vitamin, get fit, in shape, eat more, eat less,
+  eat better, more water, drink water, go to bed, nutrition, midwife, osteopath, nurse, rehab,
+  radiology, specialist, referral, half marathon, test results`;
 
 export const LEGAL = `
   lawyer, attorney, solicitor, legal, court, jury, contract, lease, landlord, passport, visa, license,
@@ -41,18 +44,20 @@ export const STUDY = `
   econ, geography, philosophy, science, duolingo, college, university, uni`;
 
 export const DELIVERABLE = `
-  submit, deadline, client, customer, investor, stakeholder, proposal, pitch, presentation, slides,
-  slide deck, powerpoint, ppt, report, deliverable, launch, release, deploy, demo, prototype, mvp, spec,
-  grant, manuscript, board meeting, board deck, bug, milestone, forecast, analysis, fundraising, rfp`;
+  submit, deadline, client, customer, investor, stakeholder, proposal, pitch, presentation,
+  slides, slide deck, powerpoint, ppt, report, deliverable, launch, release, deploy, demo,
+  prototype, mvp, spec, grant, manuscript, board meeting, board deck, bug, milestone, forecast,
+  analysis, fundraising, rfp, security, vulnerability, incident, escalation, capstone`;
 
 export const GROWTH = `
   strategy, strategic, roadmap, goal, okr, vision, long term, business plan, career, resume, cv,
-  cover letter, interview, job, apply, application, portfolio, promotion, a raise, mentor, mentoring,
-  networking, hire, hiring, recruit, performance review, appraisal, 1 1, one on one, training, habit`;
+  cover letter, interview, job, apply, application, portfolio, promotion, a raise, mentor,
+  mentoring, networking, hire, hiring, recruit, performance review, appraisal, 1 1, one on one,
+  training, habit, improve, skill, leadership, side project`;
 
 export const RELATIONSHIP = `
-  anniversary, wedding, funeral, birthday, bday, date night, quality time, time with, catch up with,
-  reconnect, apologize, apologise, daycare, childcare, volunteer, parents evening, parent teacher,
+  anniversary, wedding, funeral, birthday, bday, date night, quality time, time with, reconnect,
+  apologize, apologise, daycare, childcare, volunteer, parents evening, parent teacher,
   pick up kids, pick up the kids, school run, play with kids, play with the kids`;
 
 export const RELATIVE = `
@@ -69,8 +74,11 @@ export const FOCUSED_WORK = `
   script, novel, requirement, objective, assessment, evaluation, eval, metrics, data, work on, ship`;
 
 export const LEARNING = `
-  read, reading, practice, practise, rehearse, lesson, class, school, teacher, student, test, chapter,
-  module, textbook, notes, grade, history, english, spanish, french, german, chinese, japanese, latin,
-  piano, guitar, violin, journal, reflect, reflection, coaching, curriculum, annotate, teach`;
+  read, reading, practice, practise, rehearse, lesson, class, school, teacher, student, test,
+  chapter, module, textbook, notes, grade, history, english, spanish, french, german, chinese,
+  japanese, latin, piano, guitar, violin, journal, reflect, reflection, coaching, curriculum,
+  annotate, teach, education, question`;
 
-export const ACTIVITY = `run, running, swim, swimming, stretch, stretching, hike, walk, cycle, tennis, massage, train`;
+export const ACTIVITY = `
+  run, running, swim, swimming, stretch, stretching, hike, walk, cycle, tennis, massage, train,
+  marathon`;

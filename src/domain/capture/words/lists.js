@@ -2,19 +2,24 @@ import { parseSet } from "./wordList";
 
 /** A list title contains one of these. "To do" is normalized to "todo" first. */
 export const LIST_NOUNS = parseSet(`
-  todo, todos, task, tasks, list, checklist, dump, braindump, reminders, priorities, things, stuff,
-  notes, items, actions, steps, week, jobs, agenda, inbox, untitled, syllabus, backlog`);
+  todo, todos, task, tasks, list, checklist, dump, braindump, reminders, priorities, things,
+  stuff, notes, items, actions, steps, week, jobs, untitled, syllabus, goals, plan, planner`);
 
-/** The nouns that make a title of any short first line that ends in one: "Shopping list". */
+/** A short first line that ends in one of these is a title: "Work tasks". */
 export const TITLE_SUFFIXES = parseSet(
   `todo, todos, tasks, list, checklist, syllabus, jobs, chores, errands`,
 );
 
+/** First lines that are titles, although "guest list" is a task. */
+export const NAMED_LISTS = parseSet(
+  `shopping list, grocery list, packing list, reading list, work list, s list`,
+);
+
 /** The other words that a list title may contain. */
 export const LIST_TITLE_WORDS = parseSet(`
-  my, our, the, a, this, for, of, to, do, get, done, brain, daily, weekly, s, action, next, top, main,
-  master, random, misc, other, more, some, few, quick, open, here, is, are, what, i, we, need, have,
-  got, ve, all, that, remember, on, mind, new, meeting, ok, okay, so, must, still`);
+  my, our, the, a, this, for, of, to, do, get, done, brain, daily, weekly, s, action, next, top,
+  main, master, random, misc, other, more, some, few, quick, open, here, is, are, what, i, we,
+  need, have, got, ve, all, that, remember, on, mind, ok, okay, so, must, still`);
 
 /** Headers and table cells that mark their lines as done. */
 export const DONE_LABELS = parseSet(`

@@ -13,14 +13,20 @@ export const CONNECTORS = parseList(`
 
 /** Words and phrases that may precede a task and say nothing about it. */
 export const DISCOURSE_MARKERS = parseList(`
-  ok, okay, alright, all right, right, well, yeah, yes, anyway, actually, basically, like, hey, hi,
-  ugh, wait, first, firstly, first of all, second, secondly, third, next, now, maybe, probably, just,
-  please, pls, let's see, let me see, let me think, you know, i mean, i think, i guess, what else,
-  one more thing, another thing, last thing, by the way, btw, at some point`);
+  ok, okay, alright, all right, right, well, yeah, yes, anyway, actually, basically, like, hey,
+  hi, ugh, wait, first, firstly, first of all, second, secondly, third, next, now, maybe,
+  probably, just, please, pls, let's see, let me see, let me think, you know, i mean, i think,
+  i guess, what else, one more thing, another thing, last thing, by the way, btw, at some point,
+  thirdly, i was thinking, i know, i suppose, honestly, oh yeah`);
 
 /** Phrases that close a dictation. */
 export const CLOSING_PHRASES = parseList(`
-  that's it, that's all, that is it, that is all, that's everything, that's about it, thanks`);
+  that's it, that's all, that is it, that is all, that's everything, that's about it`);
+
+/** Phrases that may follow a task and say nothing about it. */
+export const AFTERTHOUGHTS = parseList(
+  `i think, i guess, as well, please, and yeah, so yeah, and then, and`,
+);
 
 export const INTENT_SUBJECTS = parseList(
   `i, we, i've, we've, i'm, we're, i'd, i'll, we'll, i am, i have`,
@@ -32,8 +38,8 @@ export const INTENT_ADVERBS = parseList(
 /** Phrases that introduce a task with or without a subject. */
 export const INTENT_PHRASES = parseList(`
   need to, have to, got to, gotta, ought to, want to, wanna, remember to, remind me to,
-  don't forget to, do not forget to, can't forget to, mustn't forget to, make sure to, make sure i,
-  be sure to, note to self`);
+  don't forget to, do not forget to, can't forget to, mustn't forget to, make sure to,
+  make sure i, be sure to, note to self, don't let me forget to`);
 
 /** Phrases that introduce a task only after a subject. */
 export const MODAL_PHRASES = parseList(
@@ -57,12 +63,43 @@ export const COMMENT_OPENERS = parseList(`
 
 /** A verb after one of these is not the start of a new task. */
 export const FUNCTION_WORDS = parseSet(`
-  to, the, a, an, my, our, his, her, their, your, this, that, some, and, or, of, for, with, about, on,
-  in, at, by, from, re, if, when, how, i, we, you, he, she, they, can, will, should, must, not, don't,
-  please, new, quick, is, are, was, before, after, until`);
+  to, the, a, an, my, our, his, her, their, your, this, that, some, and, or, of, for, with,
+  about, on, in, at, by, from, re, if, when, how, i, we, you, he, she, they, can, will, should,
+  must, not, don't, please, is, are, was, before, after, until, ve, no, maybe, ideally,
+  especially`);
 
 /** A word that can be a noun is one after these: "library book", "conference call". */
 export const NOUN_MODIFIERS = parseSet(`
-  library, phone, conference, sales, video, zoom, team, client, work, welcome, intro, follow-up, purchase,
-  money, code, performance, annual, weekly, monthly, quarterly, status, software, investor, bug, car,
-  deep, dry, spring, photo, address, online, sick, sparkling, bottled, amazon`);
+  library, phone, conference, sales, video, zoom, team, client, work, welcome, intro, follow-up,
+  purchase, money, code, performance, annual, weekly, monthly, quarterly, status, software,
+  investor, bug, car, deep, dry, spring, photo, address, online, sick, sparkling, bottled,
+  amazon, new, quick, hot, cold, tax`);
+
+export const SEQUENCE_WORDS = parseList(
+  `second, secondly, third, thirdly, next`,
+);
+
+export const PARTICLES = parseSet(
+  `up, out, off, in, on, down, back, away, and`,
+);
+
+export const PREPOSITIONS = parseSet(`to, with, from, about, on, in, at, for`);
+
+/** Words that introduce a dependent clause. */
+export const SUBORDINATORS = parseSet(`
+  if, when, once, after, before, while, unless, until, since, because, that, whether, what, where, why,
+  how, which, say, says, said, know, everything`);
+
+/** A dated clause that starts with one of these qualifies the previous date: "Monday, not Friday". */
+export const DATE_QUALIFIERS = parseSet(
+  `not, or, back, again, until, end, ends, latest`,
+);
+
+/** Fixed expressions in which "and" precedes a verb. */
+export const COORDINATED_PAIRS = parseSet(`
+  drag and drop, find and replace, search and replace, click and collect, show and tell, up and drop,
+  off and pick, in and sign, in and check, meet and greet`);
+
+export const SHOP_NOUNS = parseSet(
+  `shop, shops, store, supermarket, market, mall, pharmacy, chemist, bakery, costco, walmart, target, ikea, tesco`,
+);

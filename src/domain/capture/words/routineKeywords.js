@@ -1,45 +1,55 @@
 // Keywords are singular; a plural in a title matches too. See zoneKeywords.js for their precedence.
 
 export const TIME_SINK = `
-  scroll, scrolling, doomscroll, doomscrolling, binge, bingeing, binging, rewatch, browse, browsing,
-  procrastinate, gossip, rabbit hole, mindless, mindlessly, aimlessly, window shop, window shopping,
-  online shopping, channel surf, surf the web, kill time, waste time, stalk, lurk, argue, meme,
-  reality tv, celebrity, cat video, funny video, random video, candy crush, fantasy football,
-  buzzfeed, horoscope, alphabetize, alphabetise, veg out, tinker, fiddle, faff`;
+  scroll, scrolling, doomscroll, doomscrolling, binge, bingeing, binging, rewatch, browse,
+  browsing, procrastinate, gossip, rabbit hole, mindless, mindlessly, aimlessly, window shop,
+  window shopping, online shopping, channel surf, surf the web, kill time, waste time, stalk,
+  lurk, argue, meme, reality tv, celebrity, cat video, funny video, random video, candy crush,
+  fantasy football, buzzfeed, horoscope, alphabetize, alphabetise, veg out, tinker, fiddle,
+  faff, daydream, surf the internet, channel surfing, random article, sports score, check score,
+  check likes, reality show, by color, by colour, desktop wallpaper, phone wallpaper,
+  desktop icon, app icon, home screen, phone app, comment section, clickbait, pointless,
+  unboxing`;
+
+export const MEDIA_PLATFORM = `
+  netflix, hulu, hbo, disney plus, youtube, tiktok, instagram, insta, facebook, fb, twitter,
+  reddit, pinterest, snapchat, twitch, discord, social media, socials, spotify`;
 
 export const ENTERTAINMENT = `
-  watch, watching, play, playing, tv, television, netflix, hulu, hbo, disney plus, youtube, tiktok,
-  instagram, insta, facebook, fb, twitter, reddit, pinterest, snapchat, twitch, discord, social media,
-  socials, reels, news, movie, film, episode, series, anime, sitcom, game, gaming, xbox, playstation,
-  ps4, ps5, nintendo, fortnite, minecraft, wordle, solitaire, playlist, spotify, comics, manga,
-  call of duty, read news, read the news, read reddit, read comments, desktop icon, app icon`;
+  watch, watching, play, playing, tv, television, reels, news, movie, film, episode, series,
+  anime, sitcom, game, gaming, xbox, playstation, ps4, ps5, nintendo, fortnite, minecraft,
+  wordle, solitaire, playlist, comics, manga, call of duty, read news, read the news,
+  read comments, tv show, highlights`;
 
 export const ERRAND = `
-  buy, purchase, order, reorder, restock, pick up, pickup, drop off, dropoff, collect, return, exchange,
-  shop, shopping, grocery, errand, post office, dry cleaning, dry cleaner, parcel, package, stamp,
-  haircut, hair cut, barber, car wash, oil change, donate, sell, library book, ship package, power bank`;
+  buy, purchase, order, reorder, restock, pick up, pickup, drop off, dropoff, collect, return,
+  exchange, shop, shopping, grocery, errand, post office, dry cleaning, dry cleaner, parcel,
+  package, stamp, haircut, hair cut, barber, car wash, oil change, donate, sell, library book,
+  ship package, power bank, top up`;
 
 export const CHORE = `
-  clean, cleaning, tidy, wash, washing, laundry, dishes, dishwasher, vacuum, hoover, sweep, mop, dust,
-  scrub, wipe, iron, ironing, fold, mow, rake, weed, trim, prune, shovel, water, feed, trash, garbage,
-  rubbish, bin, recycling, recycle, compost, litter, declutter, organize, organise, reorganize,
-  reorganise, rearrange, put away, throw out, throw away, get rid, empty, unload, unpack, pack,
-  packing, defrost, descale, unclog, polish, shred, chore, walk dog, walk the dog, make bed, hang,
-  paint, repaint, caulk, mend, sew, assemble, cook, bake, make dinner, make lunch`;
+  clean, cleaning, tidy, wash, washing, laundry, dishes, dishwasher, vacuum, hoover, sweep, mop,
+  dust, scrub, wipe, iron, ironing, fold, mow, rake, weed, trim, prune, shovel, water, feed,
+  trash, garbage, rubbish, bin, recycling, recycle, compost, litter, declutter, put away,
+  throw out, throw away, get rid, empty, unload, unpack, pack, packing, defrost, descale,
+  unclog, polish, shred, chore, walk dog, walk the dog, make bed, hang, paint, repaint, caulk,
+  mend, sew, assemble, cook, bake, make dinner, make lunch`;
 
 export const ADMIN = `
-  cancel, unsubscribe, subscription, membership, renew, renewal, reschedule, confirm, print, scan, fax,
-  photocopy, paperwork, password, inbox, voicemail, receipt, refund, rebate, warranty, coupon, voucher,
-  backup, back up, install, reinstall, uninstall, download, upload, reset, activate, admin, archive`;
+  cancel, renew, renewal, reschedule, confirm, print, scan, fax, photocopy, paperwork, password,
+  inbox, voicemail, receipt, refund, rebate, warranty, coupon, voucher, backup, back up,
+  install, reinstall, uninstall, download, upload, reset, activate, admin, archive`;
 
 /** Phrases that are routine although they contain an important keyword. */
 export const ROUTINE_PHRASE = `
   expense report, expenses, expense claim, timesheet, time sheet, reimbursement, status meeting,
   status update, meeting room, conference room, survey, poll, questionnaire, rsvp, office party,
-  birthday card, birthday cake, birthday candle, potluck, secret santa, sales call, cold call`;
+  birthday card, birthday cake, birthday candle, potluck, secret santa, sales call, cold call,
+  meeting notes, meeting minutes, gym bag, gym clothes, gym kit, forward, fwd, unsubscribe,
+  membership, subscription`;
 
 export const REQUEST = `
-  reply, respond, answer, forward, fwd, get back to, call back, favor, favour, asked, wants, coworker,
+  reply, respond, answer, get back to, call back, favor, favour, asked, wants, coworker,
   colleague, neighbor, neighbour, slack, recruiter, vendor, lend, borrow`;
 
 export const COMMUNICATION = `
@@ -55,15 +65,17 @@ export const LOGISTICS = `
   delivery, service, charge, request, photo, picture, pics, amazon, ebay, craigslist, paypal`;
 
 export const HOUSEHOLD = `
-  fix, repair, replace, remove, move, put, bring, take, get, grab, fetch, drop, sort, clear, wrap,
-  measure, tighten, mount, refill, swap, seal, patch, glue, house, home, kitchen, bathroom, bath,
-  bedroom, room, garage, basement, attic, closet, wardrobe, pantry, cupboard, cabinet, drawer, shelf,
-  shelves, desk, table, chair, sofa, couch, bed, mattress, furniture, carpet, rug, curtain, blinds,
-  mirror, door, window, wall, floor, ceiling, stairs, hallway, roof, gutter, fence, gate, shed, patio,
-  porch, driveway, yard, backyard, garden, lawn, grass, hedge, tree, plant, pool, sink, faucet, tap,
-  toilet, shower, drain, fridge, refrigerator, freezer, oven, stove, microwave, washer, dryer, heater,
-  furnace, boiler, fan, filter, light, lamp, bulb, lightbulb, alarm, lock, key, car, truck, van, bike,
-  tire, tyre, printer, router, computer, laptop, dog, cat, plumber, electrician, storage, maintenance`;
+  fix, repair, replace, remove, move, put, bring, take, get, grab, fetch, drop, sort, clear,
+  wrap, measure, tighten, mount, refill, swap, seal, patch, glue, house, home, kitchen,
+  bathroom, bath, bedroom, room, garage, basement, attic, closet, wardrobe, pantry, cupboard,
+  cabinet, drawer, shelf, shelves, desk, table, chair, sofa, couch, bed, mattress, furniture,
+  carpet, rug, curtain, blinds, mirror, door, window, wall, floor, ceiling, stairs, hallway,
+  roof, gutter, fence, gate, shed, patio, porch, driveway, yard, backyard, garden, lawn, grass,
+  hedge, tree, plant, pool, sink, faucet, tap, toilet, shower, drain, fridge, refrigerator,
+  freezer, oven, stove, microwave, washer, dryer, heater, furnace, boiler, fan, filter, light,
+  lamp, bulb, lightbulb, alarm, lock, key, car, truck, van, bike, tire, tyre, printer, router,
+  computer, laptop, dog, cat, plumber, electrician, storage, maintenance, organize, organise,
+  reorganize, reorganise, rearrange, thermostat, sprinkler, wifi, sharpen, repot`;
 
 export const SHOPPING_ITEM = `
   milk, egg, bread, butter, cheese, yogurt, cream, coffee, tea, juice, soda, wine, beer, sugar, flour,

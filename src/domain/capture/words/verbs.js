@@ -8,29 +8,35 @@ export const DICTATION_VERBS = parseSet(`
 
 /** Words that are verbs when they start a phrase. */
 export const CLEAR_VERBS = parseSet(`
-  add, analyse, analyze, answer, apologise, apologize, apply, approve, arrange, ask, assemble, attend,
-  bake, begin, binge, book, brainstorm, bring, browse, build, buy, calculate, call, cancel, catch,
-  change, charge, chase, check, choose, clean, clear, collect, compare, complete, configure, confirm,
-  contact, cook, create, debug, decide, declutter, decorate, defrost, delete, deliver, deploy,
-  discuss, do, donate, doomscroll, download, draft, drop, eat, edit, email, e-mail, empty, enrol,
-  enroll, feed, fetch, figure, fill, finalise, finalize, find, finish, fix, fold, follow, get, give,
-  go, grab, hang, help, hire, implement, inform, install, investigate, invite, join, learn, listen,
-  look, make, meditate, meet, memorize, mend, message, migrate, move, mow, notify, order, organise,
-  organize, pack, pay, pick, ping, practise, prep, prepare, print, proofread, publish, put, reach,
-  read, rearrange, rebook, reconcile, redo, refactor, refill, register, rehearse, remind, remove,
-  renew, reorder, reorganise, reorganize, replace, reply, reschedule, reserve, reset, respond, restock,
-  return, review, revise, rewatch, rewrite, ring, rsvp, schedule, scroll, see, sell, send, set, sew,
-  shred, sign, solve, sort, speak, start, study, submit, sweep, take, talk, teach, tell, text, thank,
-  think, throw, tidy, transfer, try, unload, unpack, unsubscribe, update, upgrade, upload, verify,
-  visit, walk, wash, watch, wipe, write`);
+  accept, activate, add, adjust, analyse, analyze, answer, apologise, apologize, apply, approve,
+  archive, arrange, ask, assemble, assign, attend, bake, begin, binge, book, borrow, brainstorm,
+  bring, browse, build, buy, calculate, call, cancel, catch, celebrate, change, charge, chase,
+  check, choose, clean, clear, collect, compare, complete, configure, confirm, congratulate,
+  contact, convert, cook, create, debug, decide, decline, declutter, decorate, define, defrost,
+  delete, deliver, deploy, descale, develop, disable, discuss, do, donate, doomscroll, download,
+  draft, drop, e-mail, eat, edit, email, empty, enable, enrol, enroll, enter, evaluate, explore,
+  export, feed, fetch, figure, fill, finalise, finalize, find, finish, fix, fold, follow,
+  gather, get, give, go, grab, hang, help, hire, implement, improve, inform, inspect, install,
+  investigate, invite, join, learn, listen, look, make, meditate, meet, memorize, mend, message,
+  migrate, move, mow, negotiate, notify, optimise, optimize, order, organise, organize, pack,
+  pay, pick, ping, practise, prep, prepare, print, proofread, publish, put, rake, reach, read,
+  rearrange, rebook, recharge, reconcile, recycle, redo, refactor, refill, register, rehearse,
+  reinstall, remind, remove, rename, renew, reorder, reorganise, reorganize, repaint, repay,
+  replace, reply, repot, reschedule, resend, reserve, reset, resolve, respond, restart, restock,
+  restore, resubmit, return, review, revise, rewatch, rewrite, ring, rsvp, schedule, scroll,
+  scrub, see, sell, send, set, sew, sharpen, shovel, shred, sign, solve, sort, speak, start,
+  study, submit, summarise, summarize, sweep, take, talk, teach, tell, text, thank, think,
+  throw, tidy, tighten, transfer, translate, trim, try, unclog, uninstall, unload, unpack,
+  unsubscribe, update, upgrade, upload, verify, visit, walk, wash, watch, wipe, withdraw, write`);
 
 /** Verbs that as often start a noun phrase: "paint thinner", "test plan". */
 export const AMBIGUOUS_VERBS = parseSet(`
   back, backup, brush, claim, close, copy, cut, deposit, design, drive, dry, dust, exercise,
-  file, forward, grade, hoover, invoice, iron, leave, load, lock, log, mail, mark, measure, merge,
-  mop, open, outline, paint, phone, plan, plant, play, polish, post, practice, purchase, rake, record,
-  recycle, repair, research, run, save, scan, scrub, search, share, ship, shop, stop, stretch, switch,
-  test, track, trim, turn, vacuum, water, weed, work, wrap`);
+  file, forward, grade, hand, hoover, invoice, iron, keep, launch, leave, let, load, lock, log,
+  mail, mark, measure, merge, mop, open, outline, paint, phone, pitch, plan, plant, play,
+  polish, post, practice, present, pull, purchase, push, raise, record, release, rent, repair,
+  request, research, run, save, scan, search, share, ship, shoot, shop, sketch, stop, stretch,
+  swim, switch, sync, test, top, track, train, turn, use, vacuum, vote, water, weed, work, wrap`);
 
 /** Words after which an ambiguous verb is a verb: determiners, particles and usual objects. */
 export const VERB_OBJECT_STARTS = parseSet(`
@@ -42,12 +48,27 @@ export const VERB_OBJECT_STARTS = parseSet(`
 
 /** Verbs that continue the previous task after "and": "call the bank and ask about fees". */
 export const FOLLOW_UP_VERBS = parseSet(
-  `ask, tell, see, confirm, discuss, thank, decide, try, sign, remind, apologise, apologize`,
+  `
+  ask, tell, see, confirm, discuss, thank, remind, apologise, apologize, check, find, let`,
 );
 
 /** Verbs whose object can be followed by a bare verb: "help Sam clean the garage". */
 export const CAUSATIVE_VERBS = parseSet(
   `help, let, make, have, watch, see, remind, tell, ask`,
+);
+
+export const CONTACT_VERBS = parseSet(
+  `call, ring, phone, email, text, message, ping, contact, meet, see, visit, talk, speak, write, reply`,
+);
+
+/** Verbs that are often followed by a list of objects. */
+export const SHOPPING_VERBS = parseSet(
+  `buy, get, order, pack, bring, grab, pick`,
+);
+
+/** Verbs that need an object before "to" or a particle. */
+export const TRANSFER_VERBS = parseSet(
+  `send, email, give, submit, return, bring, take, add, put, upload, hand, turn, post, mail, forward, drop`,
 );
 
 /** Nouns that are a whole task. */
@@ -66,12 +87,12 @@ export const EVENT_NOUNS = parseSet(
 export const VERB_SYNONYMS = [
   "call, ring, phone, telephone, dial",
   "buy, get, purchase, order, grab, pick up, pickup, collect, fetch",
-  "email, e mail, mail, message, msg, text, ping",
+  "text, message, msg, ping, dm",
   "book, schedule, reserve, arrange",
   "fix, repair, mend",
   "finish, complete, finalize, finalise, wrap up",
   "clean, tidy, wash, clean up, tidy up",
-  "send, submit, post, hand in, turn in",
+  "send, email, e mail, mail, post, submit, hand in, turn in",
   "write, draft, compose",
   "review, check, proofread, look over, go over",
   "reply, respond, answer",
@@ -79,6 +100,9 @@ export const VERB_SYNONYMS = [
   "prepare, prep",
   "study, revise",
   "vacuum, hoover",
+  "talk, speak, chat",
+  "make, create",
+  "organize, organise, sort, sort out",
 ].map(parseList);
 
 export function isVerb(word) {

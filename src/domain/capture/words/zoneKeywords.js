@@ -24,6 +24,7 @@ export const KEYWORD_GROUPS = [
   ["Relationships", Zone.STRATEGIC, important.RELATIVE],
   ["Small request", Zone.DEMANDS, routine.REQUEST],
   ["Focused work", Zone.STRATEGIC, important.FOCUSED_WORK],
+  ["Time sink", Zone.DRAINS, routine.MEDIA_PLATFORM],
   ["Learning", Zone.STRATEGIC, important.LEARNING],
   ["Time sink", Zone.DRAINS, routine.ENTERTAINMENT],
   ["Call or message", Zone.DEMANDS, routine.COMMUNICATION],
@@ -44,5 +45,5 @@ export const PRODUCTIVE_VERBS = parseList(`
 /** Wording that makes a task urgent without marking it. */
 export const URGENT_WORDING = parseList(`
   overdue, past due, right now, right away, straight away, immediately, at once, last chance,
-  last day, time sensitive, running late, expired, expires soon, expiring, about to expire,
-  before it expires, can't wait, cannot wait`);
+  time sensitive, running late, expired, expires soon, expiring, about to expire,
+  before it expires, can't wait, cannot wait, is late, already late, late fee, late payment`);
