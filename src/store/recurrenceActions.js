@@ -1,4 +1,6 @@
+import { getBinTaskIds, writeRestoredTasks } from "../db/bin";
 import { getRowsById, writeRecords } from "../db/records";
+import { setInitialSyncedCopies } from "../db/sync";
 import { getTaskRecords } from "../db/taskRecords";
 import { formatDeadline } from "../domain/deadlines";
 import {
@@ -20,7 +22,7 @@ async function getStoredRecordsById(transaction, recordsByKind) {
 
 /**
  * Writes the occurrence that follows a completed `task`. Records that exist from an earlier
- * completion keep the user's changes, and tombstones are revived.
+ * completion keep the user's changes, and leave the Bin. Tombstones are revived.
  */
 export async function createNextOccurrence(app, transaction, task) {
   if (!task.recurrenceRule) return;
@@ -32,22 +34,27 @@ export async function createNextOccurrence(app, transaction, task) {
     transaction.now,
     ...[...storedRecords.values()].map((record) => record.updatedAt + 1),
   );
-  const metadata = { updatedAt: createdAt, deletedAt: null, purgedAt: null };
-
-  function createEdit(kind, record) {
-    const storedRecord = storedRecords.get(record.id);
-    if (!storedRecord || storedRecord.purgedAt)
-      return { ...record, ...metadata, ...(kind === "task" && { createdAt }) };
-    // As in a Restore from the Bin, each record is rewritten so that it outranks a purge elsewhere.
-    return kind === "task"
-      ? { id: record.id, deletedAt: null }
-      : { id: record.id };
-  }
+  const isMissing = ({ id }) =>
+    !storedRecords.has(id) || storedRecords.get(id).purgedAt;
 
   for (const [kind, records] of Object.entries(occurrence)) {
-    const edits = records.map((record) => createEdit(kind, record));
+    const edits = records.filter(isMissing).map((record) => ({
+      ...record,
+      ...(kind === "task" && { createdAt }),
+      updatedAt: createdAt,
+      deletedAt: null,
+      purgedAt: null,
+    }));
     await writeRecords(transaction, kind, edits);
+    await setInitialSyncedCopies(
+      transaction,
+      kind,
+      edits.map((edit) => edit.id),
+    );
   }
+
+  const binTaskIds = await getBinTaskIds(transaction, [occurrence.task[0].id]);
+  await writeRestoredTasks(transaction, binTaskIds);
 }
 
 /** Removes the occurrence that follows a reopened `task`, unless the user has changed it. */
