@@ -4,6 +4,7 @@ import {
   getDeadlineDate,
   replaceDeadlineDate,
 } from "./deadlines";
+import { compareTasks } from "./tasks";
 
 /** The `deferredUntil` of a task that has no return date. */
 export const SOMEDAY = "9999-12-31";
@@ -48,6 +49,21 @@ export function isDeferred(task, calendar) {
  */
 export function isDeferredPastOpenWeek(task, { openWeek, weekStartsOn }) {
   return isDeferredOn(openWeek.endDate, task, weekStartsOn);
+}
+
+/** Returns `{ returnDate, tasks }` for each return date of the `tasks` in Later, earliest first. */
+export function groupDeferredTasks(tasks, calendar) {
+  const tasksByDate = new Map();
+  for (const task of tasks) {
+    if (task.deletedAt || !isDeferred(task, calendar)) continue;
+    const returnDate = getReturnDate(task, calendar.weekStartsOn);
+    if (!tasksByDate.has(returnDate)) tasksByDate.set(returnDate, []);
+    tasksByDate.get(returnDate).push(task);
+  }
+  return [...tasksByDate.keys()].sort().map((returnDate) => ({
+    returnDate,
+    tasks: tasksByDate.get(returnDate).sort(compareTasks),
+  }));
 }
 
 /** Returns the first `deferredUntil` that takes a task off the Board. */

@@ -21,7 +21,7 @@ export function LaterRow({ task }) {
         icon="moon"
         label="Later"
         value={value}
-        onPress={task.isDone ? undefined : () => setIsSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <DeferSheet task={task} onClose={() => setIsSheetOpen(false)} />

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { useApp } from "../../hooks/useApp";
+import { useTagsById } from "../../hooks/useTags";
+import { setTaskDeferral } from "../../store/deferralActions";
+import { setTaskDone } from "../../store/taskActions";
+import { TaskCard } from "../board/TaskCard";
+import { PillButton } from "../common/PillButton";
+import { DeferSheet } from "./DeferSheet";
+import { useStyles } from "./LaterTaskCard.styles";
+
+export const LaterTaskCard = memo(function LaterTaskCard({ task, onOpenMenu }) {
+  const styles = useStyles();
+  const app = useApp();
+  const navigation = useNavigation();
+  const tagsById = useTagsById();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <TaskCard
+      task={task}
+      tagsById={tagsById}
+      onToggle={() => setTaskDone(app, task.id, true)}
+      onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+      onLongPress={() => onOpenMenu(task.id)}
+    >
+      <View style={styles.actions}>
+        <PillButton
+          label="Bring back"
+          onPress={() => setTaskDeferral(app, task, { deferredUntil: null })}
+          style={styles.action}
+        />
+        <PillButton
+          label="Change day"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.action}
+        />
+      </View>
+      {isSheetOpen && (
+        <DeferSheet task={task} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </TaskCard>
+  );
+});
