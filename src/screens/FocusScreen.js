@@ -1,3 +1,54 @@
-export function FocusScreen() {
-  return null;
+import { useState } from "react";
+import { NavigationHeader } from "../components/common/Headers";
+import { Screen } from "../components/common/Screen";
+import { FocusActions } from "../components/focus/FocusActions";
+import { FocusEmptyState } from "../components/focus/FocusEmptyState";
+import { FocusTask } from "../components/focus/FocusTask";
+import { NoteSheet } from "../components/focus/NoteSheet";
+import { useAppStore } from "../hooks/useApp";
+import { useFocusQueue } from "../hooks/useFocusQueue";
+
+export function FocusScreen({ route }) {
+  const selectedTaskId = route.params?.taskId;
+  const { task, skippedCount, skipTask, resetSkippedTasks } =
+    useFocusQueue(selectedTaskId);
+  const filterTag = useAppStore("board", (state) =>
+    state.tagsById.get(state.filterTagId),
+  );
+  // An id, because sync can change the first task of the queue while the user is typing.
+  const [noteTaskId, setNoteTaskId] = useState(null);
+  const openNote = () => setNoteTaskId(task.id);
+
+  return (
+    <Screen>
+      <NavigationHeader
+        isModal
+        title={filterTag ? `Focus · ${filterTag.name}` : "Focus"}
+      />
+      {task ? (
+        <>
+          <FocusTask
+            key={task.id}
+            task={task}
+            isSelected={task.id === selectedTaskId}
+            onOpenNote={openNote}
+          />
+          <FocusActions
+            task={task}
+            onOpenNote={openNote}
+            onSkip={() => skipTask(task.id)}
+          />
+        </>
+      ) : (
+        <FocusEmptyState
+          skippedCount={skippedCount}
+          filterTag={filterTag}
+          onRestart={resetSkippedTasks}
+        />
+      )}
+      {noteTaskId && (
+        <NoteSheet taskId={noteTaskId} onClose={() => setNoteTaskId(null)} />
+      )}
+    </Screen>
+  );
 }
