@@ -1,0 +1,60 @@
+import { normalizeSearchText } from "../domain/text";
+import { JSON_ARRAY_VALUES, selectJson } from "./recordSql";
+import { getTags } from "./tags";
+import { getTasks } from "./tasks";
+
+// instr has no wildcards, so % and _ are plain text. The parameters are a word, twice, and its tag ids.
+const WORD_CONDITION_SQL = `(
+  instr(searchText, ?) OR id IN (
+    SELECT taskId FROM steps WHERE instr(searchText, ?) AND deletedAt IS NULL
+    UNION ALL
+    SELECT taskId FROM taskTags WHERE tagId IN ${JSON_ARRAY_VALUES} AND deletedAt IS NULL))`;
+
+function buildWordParameters(word, tags) {
+  const tagIds = tags
+    .filter((tag) => normalizeSearchText(tag.name).includes(word))
+    .map((tag) => tag.id);
+  return [word, word, JSON.stringify(tagIds)];
+}
+
+/**
+ * Finds the tasks that contain all normalized `words`, of which there must be at least one. Closed
+ * weeks below `minSequenceNumber` are not searched.
+ *
+ * Returns `{ unarchivedIds, archivedCount, archivedTasks }`. `archivedTasks` are the task views of
+ * the `archivedLimit` most recently completed matches, each with the dates of its `week`.
+ */
+export async function searchTasks(
+  connection,
+  { words, minSequenceNumber, archivedLimit },
+) {
+  const tags = await getTags(connection);
+  // Without NOT INDEXED, SQLite reads every row through tasksByArchivedWeek, which takes twice as long.
+  const { weeksByTaskId, ...matches } = await selectJson(
+    connection,
+    `WITH matches AS MATERIALIZED (
+       SELECT id, archivedWeekId, doneAt FROM tasks NOT INDEXED
+       WHERE ${words.map(() => WORD_CONDITION_SQL).join(" AND ")}
+         AND purgedAt IS NULL
+         AND ifnull(archivedWeekId, '') NOT IN (SELECT id FROM weeks WHERE sequenceNumber < ?)),
+     archivedPage AS (
+       SELECT * FROM matches WHERE archivedWeekId IS NOT NULL ORDER BY doneAt DESC, id LIMIT ?)
+     SELECT json_object(
+       'unarchivedIds', json((SELECT json_group_array(id) FROM matches WHERE archivedWeekId IS NULL)),
+       'archivedCount', (SELECT count(archivedWeekId) FROM matches),
+       'weeksByTaskId', json((
+         SELECT json_group_object(archivedPage.id, json_object('startDate', startDate, 'endDate', endDate))
+         FROM archivedPage JOIN weeks ON weeks.id = archivedWeekId))
+     ) AS json`,
+    [
+      ...words.flatMap((word) => buildWordParameters(word, tags)),
+      minSequenceNumber,
+      archivedLimit,
+    ],
+  );
+
+  const archivedTasks = (await getTasks(connection, Object.keys(weeksByTaskId)))
+    .map((task) => ({ ...task, week: weeksByTaskId[task.id] }))
+    .sort((a, b) => b.doneAt - a.doneAt);
+  return { ...matches, archivedTasks };
+}
