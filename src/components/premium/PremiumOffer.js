@@ -1,0 +1,100 @@
+import { formatLongDate } from "../../domain/instantFormats";
+import { useApp, useAppStore } from "../../hooks/useApp";
+import { useEntitlement, useHasLimits } from "../../hooks/usePremium";
+import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
+import { ScreenFooter } from "../common/Screen";
+import { Text } from "../common/Text";
+import { InfoCard } from "../settings/InfoCard";
+import { LimitNotice } from "./LimitNotice";
+import { OutcomeNotice } from "./OutcomeNotice";
+import { PaywallBody } from "./PaywallBody";
+import { getPlanLabels } from "./planLabels";
+import { PlanList, PlanListSkeleton } from "./PlanList";
+
+function PlanSection({ paywall }) {
+  const isOnline = useAppStore("network", (state) => state.isOnline);
+
+  if (paywall.plansErrorCode) {
+    return (
+      <InfoCard
+        tone="warning"
+        icon={isOnline ? "clock" : "wifi-off"}
+        title={isOnline ? "The store didn’t answer" : "You’re offline"}
+        message="Prices come from your phone’s app store. Check your connection and try again."
+      />
+    );
+  }
+  if (!paywall.plans) return <PlanListSkeleton />;
+  return (
+    <PlanList
+      plans={paywall.plans}
+      selectedPlan={paywall.selectedPlan}
+      isLocked={Boolean(paywall.pendingAction)}
+      onSelect={paywall.selectPlan}
+    />
+  );
+}
+
+function PrimaryAction({ paywall }) {
+  const { selectedPlan, pendingAction } = paywall;
+  if (paywall.plansErrorCode)
+    return <Button label="Try again" onPress={paywall.reloadPlans} />;
+  if (!selectedPlan) return <Button label="Loading prices…" isDisabled />;
+
+  const { action, terms } = getPlanLabels(selectedPlan);
+  const isPurchasing = pendingAction === "purchase";
+  return (
+    <>
+      <Text variant="caption" color="secondaryText" isCentered>
+        {terms}
+      </Text>
+      <Button
+        label={isPurchasing ? "Waiting for the store…" : action}
+        isLoading={isPurchasing}
+        isDisabled={pendingAction === "restore"}
+        onPress={paywall.startPurchase}
+      />
+    </>
+  );
+}
+
+/** The Paywall of a user without Premium. `paywall` is the result of `usePaywall`. */
+export function PremiumOffer({ paywall, feature }) {
+  const { locale } = useApp().services;
+  const { status, expiresAt } = useEntitlement();
+  const isLimited = useHasLimits();
+  const endDate = expiresAt ? ` on ${formatLongDate(expiresAt, locale)}` : "";
+
+  return (
+    <>
+      <PaywallBody>
+        {status === "expired" ? (
+          <Notice
+            icon="clock"
+            message={`Your Premium ended${endDate}. Everything you made is still here.`}
+          />
+        ) : (
+          <LimitNotice feature={feature} />
+        )}
+        <PlanSection paywall={paywall} />
+        <Text variant="caption" color="secondaryText" isCentered>
+          {isLimited
+            ? "Sorting and the weekly system stay free."
+            : "For now, the free plan has no limits either."}
+        </Text>
+      </PaywallBody>
+      <ScreenFooter hasDivider={false}>
+        <OutcomeNotice outcome={paywall.outcome} />
+        <PrimaryAction paywall={paywall} />
+        <Button
+          variant="plain"
+          label="Restore purchases"
+          isLoading={paywall.pendingAction === "restore"}
+          isDisabled={paywall.pendingAction === "purchase"}
+          onPress={paywall.startRestore}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
