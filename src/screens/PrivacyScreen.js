@@ -1,3 +1,33 @@
+import { Fragment } from "react";
+import { NavigationHeader, SectionLabel } from "../components/common/Headers";
+import { Screen, ScreenBody } from "../components/common/Screen";
+import { Text } from "../components/common/Text";
+import { InfoCard } from "../components/settings/InfoCard";
+import { PRIVACY_SECTIONS } from "../components/settings/privacySections";
+
 export function PrivacyScreen() {
-  return null;
+  return (
+    <Screen>
+      <NavigationHeader title="Privacy" />
+      {/* The page has no control, so a hardware keyboard needs it to be focusable to scroll it. */}
+      <ScreenBody tabIndex={0}>
+        <Text role="heading" variant="subtitle">
+          Your tasks live on your phone
+        </Text>
+        {PRIVACY_SECTIONS.map(({ title, tone, items, footnote }) => (
+          <Fragment key={title}>
+            <SectionLabel>{title}</SectionLabel>
+            {items.map((item) => (
+              <InfoCard key={item.title} tone={tone} {...item} />
+            ))}
+            {footnote && (
+              <Text variant="callout" color="secondaryText">
+                {footnote}
+              </Text>
+            )}
+          </Fragment>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
 }
