@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { getValue, setValue } from "../db/keyValues";
 import { saveChanges } from "./saveChanges";
 
-export const PREFERENCES_KEY = "preferences";
+const PREFERENCES_KEY = "preferences";
 
 const DEFAULT_PREFERENCES = {
   // "system", "light" or "dark".
@@ -17,21 +17,27 @@ export function createPreferencesStore() {
   return createStore(() => DEFAULT_PREFERENCES);
 }
 
+/** Returns only the preferences that the user has set. */
+export async function getStoredPreferences(connection) {
+  return (await getValue(connection, PREFERENCES_KEY)) ?? {};
+}
+
+export async function writePreferences(transaction, changes) {
+  await setValue(transaction, PREFERENCES_KEY, {
+    ...(await getStoredPreferences(transaction)),
+    ...changes,
+  });
+}
+
 export async function loadPreferences({ database, stores }) {
-  const storedPreferences = await database.read((connection) =>
-    getValue(connection, PREFERENCES_KEY),
-  );
+  const storedPreferences = await database.read(getStoredPreferences);
   stores.preferences.setState({ ...DEFAULT_PREFERENCES, ...storedPreferences });
 }
 
 export async function updatePreferences(app, changes) {
-  const isSaved = await saveChanges(app, async (transaction) => {
-    const storedPreferences = await getValue(transaction, PREFERENCES_KEY);
-    await setValue(transaction, PREFERENCES_KEY, {
-      ...storedPreferences,
-      ...changes,
-    });
-  });
+  const isSaved = await saveChanges(app, (transaction) =>
+    writePreferences(transaction, changes),
+  );
   if (isSaved) app.stores.preferences.setState(changes);
   return isSaved;
 }
