@@ -1,4 +1,4 @@
-import { describeFailure } from "../components/backup/describeFailure";
+import { describeFailure } from "../components/backup/backupMessages";
 import { RestoreSheet } from "../components/backup/RestoreSheet";
 import { Button } from "../components/common/Button";
 import { NavigationHeader } from "../components/common/Headers";

@@ -7,6 +7,7 @@ import { getDraft, saveCapture, saveDraft } from "../db/captures";
 import { shouldRestoreRecord } from "../domain/backup/contents";
 import { RECORD_KINDS } from "../domain/records";
 import { mergeDuplicateTags } from "../sync/mergeTags";
+import { appendLine } from "./draftActions";
 import { loadStores } from "./loadStores";
 import { getStoredPreferences, writePreferences } from "./preferencesStore";
 
@@ -48,7 +49,7 @@ async function restoreCaptures(transaction, captures) {
 async function restoreDraft(transaction, draftText) {
   const draft = await getDraft(transaction);
   if (draft.text.includes(draftText.trim())) return 0;
-  const text = [draft.text, draftText].filter(Boolean).join("\n");
+  const text = appendLine(draft.text, draftText);
   await saveDraft(transaction, { ...draft, text });
   return 1;
 }

@@ -2,9 +2,11 @@ import { countContents } from "../../domain/backup/contents";
 import { formatLongDateTime } from "../../domain/instantFormats";
 import { useApp } from "../../hooks/useApp";
 import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
 import { Row, RowGroup } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { describeOmittedRecords } from "./backupMessages";
 
 const CONTENT_ROWS = [
   { countName: "openTaskCount", icon: "circle", label: "Open tasks" },
@@ -33,6 +35,13 @@ export function RestoreSheet({ backup, isRestoring, onRestore, onClose }) {
         />
       }
     >
+      {backup.invalidPaths.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-triangle"
+          message={describeOmittedRecords(backup.invalidPaths)}
+        />
+      )}
       <RowGroup>
         {CONTENT_ROWS.map(({ countName, icon, label }) => (
           <Row

@@ -9,7 +9,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 /**
  * `code` is "empty", "foreign", "truncated", "newer_version", "too_large" or "invalid_value".
- * For "invalid_value", `path` locates the value in the file: ["records", "task", 11, "zone"].
+ * For "invalid_value", `path` locates the value in the file: ["task", 11, "zone"].
  */
 export class BackupError extends Error {
   constructor(code, path = []) {

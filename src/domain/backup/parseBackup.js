@@ -4,6 +4,9 @@ import { RECORD_KINDS } from "../records";
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from "./format";
 import { RECORD_SCHEMAS, id, instant, storableText } from "./recordSchemas";
 
+// A few invalid records must not cost the user their only backup. Many mean that the file is unusable.
+const MAX_INVALID_RECORD_COUNT = 100;
+
 const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   exportedAt: instant,
@@ -39,31 +42,36 @@ function parseJson(text) {
   }
 }
 
-function parseValue(schema, value, path) {
-  const { data, error } = schema.safeParse(value);
-  if (error)
-    throw new BackupError("invalid_value", [...path, ...error.issues[0].path]);
-  return data;
+function parseRecords(fileRecords) {
+  const records = {};
+  const invalidPaths = [];
+  for (const kind of RECORD_KINDS) {
+    records[kind] = [];
+    for (const [index, record] of fileRecords[kind].entries()) {
+      // A tombstone is dropped, because a restore must not erase anything.
+      if (record?.purgedAt) continue;
+
+      const { data, error } = RECORD_SCHEMAS[kind].safeParse(record);
+      if (error) invalidPaths.push([kind, index, ...error.issues[0].path]);
+      else records[kind].push(data);
+
+      if (invalidPaths.length > MAX_INVALID_RECORD_COUNT)
+        throw new BackupError("invalid_value", invalidPaths[0]);
+    }
+  }
+  return { records, invalidPaths };
 }
 
-/** Parses one record at a time, so a file of many invalid records fails at the first. */
-function parseRecords(kind, records) {
-  // A tombstone is dropped, because a restore must not erase anything.
-  return records.flatMap((record, index) =>
-    record?.purgedAt
-      ? []
-      : parseValue(RECORD_SCHEMAS[kind], record, ["records", kind, index]),
-  );
-}
-
-/** Returns the backup in `text`, without unknown fields. Throws BackupError. */
+/**
+ * Returns the backup in `text`, without unknown fields and invalid records. Its `invalidPaths` has
+ * the path of an invalid value for each omitted record. Throws BackupError.
+ */
 export function parseBackup(text) {
   const file = parseJson(text);
   if (file?.format !== BACKUP_FORMAT) throw new BackupError("foreign");
   if (file.version > BACKUP_VERSION) throw new BackupError("newer_version");
 
-  const { version, ...backup } = parseValue(backupSchema, file, []);
-  for (const kind of RECORD_KINDS)
-    backup.records[kind] = parseRecords(kind, backup.records[kind]);
-  return backup;
+  const { data, error } = backupSchema.safeParse(file);
+  if (error) throw new BackupError("invalid_value", error.issues[0].path);
+  return { ...data, ...parseRecords(data.records) };
 }

@@ -1,4 +1,5 @@
 import { MAX_BACKUP_MEGABYTES } from "../../domain/backup/format";
+import { formatCount } from "../../domain/text";
 
 const FILE_MESSAGES = {
   empty: "That file is empty. Save or download the backup again.",
@@ -19,12 +20,18 @@ const ACTION_MESSAGES = {
     "Couldn’t restore the backup, so nothing was changed. Check your phone’s free space and try again.",
 };
 
-function describePath(path) {
+/** Returns "“zone” in task 12 is missing or not valid" for ["task", 11, "zone"]. */
+function describeInvalidValue(path) {
+  const [section, index] = path;
   const field = path.findLast((segment) => typeof segment === "string");
-  const [section, kind, index] = path;
-  return section === "records" && path.length > 3
-    ? `“${field}” in ${kind} ${index + 1}`
-    : `“${field}”`;
+  const location =
+    typeof index === "number" ? ` in ${section} ${index + 1}` : "";
+  return `“${field}”${location} is missing or not valid`;
+}
+
+export function describeOmittedRecords(invalidPaths) {
+  const items = formatCount(invalidPaths.length, "damaged item");
+  return `${items} will be left out: ${describeInvalidValue(invalidPaths[0])}.`;
 }
 
 /** Returns the message for the `error` of an `action`: "export", "pick" or "restore". */
@@ -32,6 +39,6 @@ export function describeFailure({ action, error }) {
   if (action === "export" && error.code === "too_large")
     return `Your data is over ${MAX_BACKUP_MEGABYTES} MB, the most a backup can hold. Turn on sync to keep a copy.`;
   if (error.code === "invalid_value")
-    return `That backup is damaged: ${describePath(error.path)} is missing or not valid. Try another copy.`;
+    return `That backup is damaged: ${describeInvalidValue(error.path)}. Try another copy.`;
   return FILE_MESSAGES[error.code] ?? ACTION_MESSAGES[action];
 }
