@@ -1,33 +1,24 @@
-import { mergeSnapshots } from "../domain/weeks/snapshot";
 import { computeWeekStatistics } from "../domain/weeks/statistics";
-import { JSON_ARRAY_VALUES, buildRecordSql, selectJson } from "./recordSql";
+import { JSON_ARRAY_VALUES } from "./recordSql";
+import { getClosedWeek } from "./weeks";
 
 /*
  * Local data derived from closed weeks and never synced. It is updated when a week or task is
  * stored, so the Board and the Log parse no snapshot.
  */
 
-async function updateWeekSummary(transaction, { sequenceNumber, startDate }) {
-  // Devices that wrapped up offline each stored their own record of the same week.
-  const weeks = await selectJson(
-    transaction,
-    `SELECT json_group_array(${buildRecordSql("week")} ORDER BY closedAt, id) AS json
-     FROM weeks WHERE sequenceNumber = ? AND startDate = ?`,
-    [sequenceNumber, startDate],
-  );
-  const { id, endDate, nextStartDate, closedAt } = weeks.at(-1);
-  const { doneCount, ...statistics } = computeWeekStatistics(
-    mergeSnapshots(weeks.map((week) => week.snapshot)),
-  );
+async function updateWeekSummary(transaction, weekId) {
+  const week = await getClosedWeek(transaction, weekId);
+  const { doneCount, ...statistics } = computeWeekStatistics(week.snapshot);
   await transaction.runAsync(
     "INSERT OR REPLACE INTO weekSummaries VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
     [
-      sequenceNumber,
-      startDate,
-      endDate,
-      nextStartDate,
-      closedAt,
-      id,
+      week.sequenceNumber,
+      week.startDate,
+      week.endDate,
+      week.nextStartDate,
+      week.closedAt,
+      week.id,
       doneCount,
       JSON.stringify(statistics),
     ],
@@ -49,7 +40,7 @@ export async function indexWeeks(transaction, records) {
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
     [JSON.stringify(entries)],
   );
-  for (const week of weeks) await updateWeekSummary(transaction, week);
+  for (const week of weeks) await updateWeekSummary(transaction, week.id);
 }
 
 export async function updateDerivedTaskColumns(transaction, taskIds) {

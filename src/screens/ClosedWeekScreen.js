@@ -1,3 +1,98 @@
-export function ClosedWeekScreen() {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { Button } from "../components/common/Button";
+import { EmptyState } from "../components/common/EmptyState";
+import { NavigationHeader } from "../components/common/Headers";
+import { IconButton } from "../components/common/IconButton";
+import { Screen, ScreenBody } from "../components/common/Screen";
+import { ClosedBoard } from "../components/log/ClosedBoard";
+import { ClosedTask } from "../components/log/ClosedTask";
+import { QueryStatus } from "../components/log/QueryStatus";
+import { formatWeekDates } from "../domain/weeks/log";
+import { getSnapshotTagsById } from "../domain/weeks/snapshot";
+import { useApp } from "../hooks/useApp";
+import { useCalendar } from "../hooks/useCalendar";
+import { useClosedWeek } from "../hooks/useClosedWeeks";
+import { useFirstUnlockedSequenceNumber } from "../hooks/usePremium";
+import { shareClosedWeekWins } from "../store/winsActions";
+
+function MissingWeek() {
+  const navigation = useNavigation();
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon="book-open"
+        title="This week isn’t here"
+        message="It may have been deleted, or it hasn’t synced to this phone yet."
+      >
+        <Button
+          label="Open the Log"
+          onPress={() => navigation.popTo("Tabs", { screen: "Log" })}
+        />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
+
+function LockedWeek() {
+  const navigation = useNavigation();
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon="lock"
+        tone="highlight"
+        title="This week is locked"
+        message="It’s kept safe, just as you left it. Premium opens every week you’ve ever finished."
+      >
+        <Button
+          label="See Premium"
+          onPress={() => navigation.navigate("Paywall", { feature: "archive" })}
+        />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
+
+function UnlockedWeek({ week, taskId }) {
+  const tagsById = useMemo(() => getSnapshotTagsById(week.snapshot), [week]);
+  const task = week.snapshot.tasks.find(({ id }) => id === taskId);
+  return task ? (
+    <ClosedTask task={task} tagsById={tagsById} />
+  ) : (
+    <ClosedBoard week={week} tagsById={tagsById} />
+  );
+}
+
+/** Shows the closed week of `route.params.weekId`, or with `taskId` that task of the week. */
+export function ClosedWeekScreen({ route }) {
+  const { weekId, taskId } = route.params;
+  const app = useApp();
+  const calendar = useCalendar();
+  const firstUnlockedSequenceNumber = useFirstUnlockedSequenceNumber();
+  const query = useClosedWeek(weekId);
+  const week = query.data;
+
+  if (!week)
+    return (
+      <Screen isFullWidth>
+        <NavigationHeader />
+        {week === null ? <MissingWeek /> : <QueryStatus query={query} />}
+      </Screen>
+    );
+
+  const isLocked = week.sequenceNumber < firstUnlockedSequenceNumber;
+  return (
+    <Screen isFullWidth={!taskId}>
+      <NavigationHeader title={formatWeekDates(week, calendar)}>
+        {!isLocked && !taskId && (
+          <IconButton
+            label="Export wins"
+            icon="share"
+            onPress={() => shareClosedWeekWins(app, weekId)}
+          />
+        )}
+      </NavigationHeader>
+      {isLocked ? <LockedWeek /> : <UnlockedWeek week={week} taskId={taskId} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,84 @@
-export function WrapUpScreen() {
-  return null;
+import { useMemo, useState } from "react";
+import { Button } from "../components/common/Button";
+import { EmptyState } from "../components/common/EmptyState";
+import { NavigationHeader } from "../components/common/Headers";
+import { Screen, ScreenBody, ScreenFooter } from "../components/common/Screen";
+import { WrapUpCelebration } from "../components/wrapUp/WrapUpCelebration";
+import { WrapUpSummary } from "../components/wrapUp/WrapUpSummary";
+import { previewWrapUp } from "../domain/weeks/wrapUp";
+import { useApp } from "../hooks/useApp";
+import { useCalendar } from "../hooks/useCalendar";
+import { useBoardTasks } from "../hooks/useTasks";
+import { wrapUpWeek } from "../store/wrapUpActions";
+
+function AlreadyWrappedUp({ onOpenBoard }) {
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon="check"
+        tone="success"
+        title="Already wrapped up"
+        message="This week was closed on another device. It’s in your Log, and the new week is ready."
+      >
+        <Button label="Go to my board" onPress={onOpenBoard} />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
+
+function WrapUpContent({ navigation }) {
+  const app = useApp();
+  const calendar = useCalendar();
+  const tasks = useBoardTasks();
+  const [shownSequenceNumber] = useState(calendar.openWeek.sequenceNumber);
+  const livePreview = useMemo(
+    () => previewWrapUp(tasks, calendar),
+    [tasks, calendar],
+  );
+  // The stores move to the new week before `wrapUpWeek` resolves; this stays on screen meanwhile.
+  const [confirmedPreview, setConfirmedPreview] = useState(null);
+  const [closedWeek, setClosedWeek] = useState(null);
+  const isSaving = confirmedPreview !== null;
+  const preview = confirmedPreview ?? livePreview;
+
+  const openBoard = () => navigation.popTo("Tabs", { screen: "Board" });
+
+  async function handleConfirm() {
+    setConfirmedPreview(preview);
+    const week = await wrapUpWeek(app, shownSequenceNumber);
+    if (week) setClosedWeek(week);
+    setConfirmedPreview(null);
+  }
+
+  if (closedWeek)
+    return <WrapUpCelebration week={closedWeek} onOpenBoard={openBoard} />;
+  if (!isSaving && calendar.openWeek.sequenceNumber !== shownSequenceNumber)
+    return <AlreadyWrappedUp onOpenBoard={openBoard} />;
+  return (
+    <>
+      <WrapUpSummary preview={preview} />
+      <ScreenFooter hasDivider={false}>
+        <Button
+          label={preview.confirmLabel}
+          isLoading={isSaving}
+          onPress={handleConfirm}
+        />
+        <Button
+          variant="plain"
+          label="Cancel"
+          isDisabled={isSaving}
+          onPress={() => navigation.goBack()}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function WrapUpScreen({ navigation }) {
+  return (
+    <Screen>
+      <NavigationHeader title="Wrap up" isModal />
+      <WrapUpContent navigation={navigation} />
+    </Screen>
+  );
 }

@@ -1,5 +1,12 @@
 import { addDaysToDate, getCalendarWeek } from "../dates";
 
+const OPEN_WEEK_TITLES = {
+  future: "Next week",
+  current: "This week",
+  previous: "Last week",
+  older: "Your board",
+};
+
 /** Returns `{ sequenceNumber, startDate, endDate }` of the open week, which is never stored. */
 export function getOpenWeek({
   lastClosedWeek,
@@ -20,10 +27,15 @@ export function getOpenWeek({
   };
 }
 
-export function getOpenWeekTitle({ startDate, endDate }, today) {
-  if (today < startDate) return "Next week";
-  if (today <= endDate) return "This week";
-  return today <= addDaysToDate(endDate, 7) ? "Last week" : "Your board";
+/** Returns "future", "current", "previous" (it ended in the last 7 days) or "older". */
+export function getWeekRecency({ startDate, endDate }, today) {
+  if (today < startDate) return "future";
+  if (today <= endDate) return "current";
+  return today <= addDaysToDate(endDate, 7) ? "previous" : "older";
+}
+
+export function getOpenWeekTitle(openWeek, today) {
+  return OPEN_WEEK_TITLES[getWeekRecency(openWeek, today)];
 }
 
 /**

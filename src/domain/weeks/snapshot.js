@@ -37,6 +37,10 @@ export function createSnapshot(tasks, tags) {
   };
 }
 
+export function getSnapshotTagsById(snapshot) {
+  return new Map(snapshot.tags.map((tag) => [tag.id, tag]));
+}
+
 /**
  * Combines the `snapshots` that several devices took of one week, oldest first. Each task appears
  * once: a done copy wins over an open one, and otherwise the later copy wins.

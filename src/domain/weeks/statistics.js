@@ -63,6 +63,24 @@ export function sumZoneValues(zoneValues) {
   return sumBy(ZONES, (zone) => zoneValues[zone]);
 }
 
+/**
+ * Divides `totalLength` in proportion to `zoneValues`, and returns `{ zone, offset, length }` for
+ * each zone above 0. If there are several, each gives up `gap`, but at most half of its length.
+ */
+export function stackZoneValues(zoneValues, totalLength, gap) {
+  const zones = ZONES.filter((zone) => zoneValues[zone] > 0);
+  const getLength = (zone) =>
+    (totalLength * zoneValues[zone]) / sumZoneValues(zoneValues);
+  return zones.map((zone, index) => {
+    const margin = zones.length > 1 ? Math.min(gap, getLength(zone) / 2) : 0;
+    return {
+      zone,
+      offset: sumBy(zones.slice(0, index), getLength) + margin / 2,
+      length: getLength(zone) - margin,
+    };
+  });
+}
+
 /** Returns the zone with the highest count, or all zones that tie for it. */
 export function findLeadingZones(zoneCounts) {
   const maxCount = Math.max(...Object.values(zoneCounts));

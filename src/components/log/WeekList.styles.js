@@ -1,0 +1,12 @@
+import { createThemedStyles } from "../../hooks/useTheme";
+import { spacing } from "../../theme";
+
+export const useStyles = createThemedStyles(() => ({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+  item: { paddingTop: spacing.sm },
+  month: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+}));

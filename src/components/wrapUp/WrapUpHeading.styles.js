@@ -1,0 +1,8 @@
+import { createThemedStyles } from "../../hooks/useTheme";
+import { spacing } from "../../theme";
+
+export const useStyles = createThemedStyles(() => ({
+  heading: { alignItems: "center", gap: spacing.sm },
+  dates: { marginTop: spacing.md },
+  message: { maxWidth: 320 },
+}));

@@ -1,0 +1,63 @@
+import { mergeSnapshots } from "../domain/weeks/snapshot";
+import { buildRecordSql, selectJson } from "./recordSql";
+
+/*
+ * A week summary is `{ id, sequenceNumber, startDate, endDate }` with the week's statistics.
+ * Reading one parses no snapshot.
+ */
+
+async function selectWeekSummaries(connection, clauses, parameters) {
+  const rows = await connection.getAllAsync(
+    `SELECT weekId AS id, sequenceNumber, startDate, endDate, doneCount, statistics
+     FROM weekSummaries ${clauses}`,
+    parameters,
+  );
+  return rows.map(({ statistics, ...week }) => ({
+    ...week,
+    ...JSON.parse(statistics),
+  }));
+}
+
+/** Returns the totals of all closed weeks, and as `weeks` the newest `limit` summaries. */
+export async function getLog(connection, limit) {
+  const totals = await connection.getFirstAsync(
+    "SELECT count(*) AS weekCount, coalesce(sum(doneCount), 0) AS doneCount FROM weekSummaries",
+    [],
+  );
+  const weeks = await selectWeekSummaries(
+    connection,
+    "ORDER BY startDate DESC, sequenceNumber DESC LIMIT ?",
+    [limit],
+  );
+  return { ...totals, weeks };
+}
+
+/** Returns the summaries from `minStartDate` and `minSequenceNumber` on, oldest first. */
+export function getWeekSummaries(
+  connection,
+  { minStartDate, minSequenceNumber },
+) {
+  return selectWeekSummaries(
+    connection,
+    "WHERE startDate >= ? AND sequenceNumber >= ? ORDER BY startDate, sequenceNumber",
+    [minStartDate, minSequenceNumber],
+  );
+}
+
+/**
+ * Returns the closed week of the record `weekId`, or null. Devices that wrapped up offline each
+ * stored their own record of one week; the result is the latest, with the snapshots merged.
+ */
+export async function getClosedWeek(connection, weekId) {
+  const records = await selectJson(
+    connection,
+    `SELECT json_group_array(${buildRecordSql("week")} ORDER BY closedAt, id) AS json FROM weeks
+     WHERE (sequenceNumber, startDate) = (SELECT sequenceNumber, startDate FROM weeks WHERE id = ?)`,
+    [weekId],
+  );
+  if (records.length === 0) return null;
+  return {
+    ...records.at(-1),
+    snapshot: mergeSnapshots(records.map((record) => record.snapshot)),
+  };
+}
