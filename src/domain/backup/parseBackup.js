@@ -8,6 +8,7 @@ import { RECORD_SCHEMAS, id, instant, storableText } from "./recordSchemas";
 const MAX_INVALID_RECORD_COUNT = 100;
 
 const backupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   exportedAt: instant,
   preferences: z
