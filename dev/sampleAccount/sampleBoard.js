@@ -93,7 +93,7 @@ export function createBoardTasks(now) {
     {
       title: "Send the timesheet",
       zone: DEMANDS,
-      deadline: getOccurrenceOnOrAfter(EVERY_FRIDAY, today),
+      deadline: toDateString(getOccurrenceOnOrAfter(EVERY_FRIDAY, now)),
       recurrenceRule: EVERY_FRIDAY,
     },
     { title: "Reply to the office survey", zone: DEMANDS, isDone: true },
