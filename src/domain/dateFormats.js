@@ -1,14 +1,19 @@
-import { parseISO } from "date-fns/parseISO";
-
 // Constructing an Intl.DateTimeFormat takes milliseconds, too long for each card of a list.
 const formatterCache = new Map();
 
-/** Formats a date or deadline string with the Intl.DateTimeFormat `options`. */
+/**
+ * Formats a date or deadline string with the Intl.DateTimeFormat `options`. The wall-clock value
+ * is parsed and formatted as UTC, so neither DST nor a change of time zone can shift it.
+ */
 export function formatDate(date, locale, options) {
   const cacheKey = `${locale} ${JSON.stringify(options)}`;
   if (!formatterCache.has(cacheKey))
-    formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, options));
-  return formatterCache.get(cacheKey).format(parseISO(date));
+    formatterCache.set(
+      cacheKey,
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" }),
+    );
+  const [day, time] = [date.slice(0, 10), date.slice(11, 16) || "00:00"];
+  return formatterCache.get(cacheKey).format(new Date(`${day}T${time}Z`));
 }
 
 /** Returns "5 pm", "5:30 pm" or "17:00" for a deadline string with a time. */

@@ -48,25 +48,23 @@ export function isOverdue(deadline, now) {
 
 /** Returns "Today, 5 pm", "Tomorrow" or "Fri 15 Jan", with the year if it is not that of `today`. */
 export function formatDeadline(deadline, today, locale) {
-  const date = getDeadlineDate(deadline);
-  const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric";
   const dayLabel =
-    RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ??
-    formatDate(date, locale, {
-      weekday: "short",
-      day: "numeric",
-      month: "short",
-      year,
-    });
-  return appendTime(dayLabel, deadline, locale);
+    RELATIVE_DAY_LABELS[countDaysBetween(today, getDeadlineDate(deadline))];
+  return dayLabel
+    ? appendTime(dayLabel, deadline, locale)
+    : formatAbsoluteDeadline(deadline, locale, today);
 }
 
-/** Returns "Fri 15 Jan, 5 pm", for text that is read on another day. */
-export function formatAbsoluteDeadline(deadline, locale) {
+/**
+ * Returns "Fri 15 Jan, 5 pm", for text that is read on another day. It includes the year if
+ * `today` is given and lies in another one.
+ */
+export function formatAbsoluteDeadline(deadline, locale, today = deadline) {
   const dayLabel = formatDate(deadline, locale, {
     weekday: "short",
     day: "numeric",
     month: "short",
+    year: deadline.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric",
   });
   return appendTime(dayLabel, deadline, locale);
 }

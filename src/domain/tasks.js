@@ -1,3 +1,7 @@
+import { countDaysBetween } from "./dates";
+import { getDeadlineDate } from "./deadlines";
+import { Zone } from "./zones";
+
 /** Returns the filled share of the task's progress circle, from 0 to 1. */
 export function getTaskProgress({ isDone, steps }) {
   if (isDone) return 1;
@@ -10,10 +14,26 @@ export function getNextStep(task) {
   return task.steps.find((step) => !step.isDone);
 }
 
+export function areAllStepsDone({ steps }) {
+  return steps.length > 0 && steps.every((step) => step.isDone);
+}
+
 export const MIN_FLAGGED_ROLLOVER_COUNT = 2;
 
 export function isFlagged(task) {
   return !task.isDone && task.rolloverCount >= MIN_FLAGGED_ROLLOVER_COUNT;
+}
+
+const MAX_DAYS_UNTIL_URGENT = 2;
+
+/** Returns whether `task` is an open Strategic task that is overdue or due within two days. */
+export function shouldSuggestCritical({ zone, isDone, deadline }, today) {
+  return (
+    zone === Zone.STRATEGIC &&
+    !isDone &&
+    deadline !== null &&
+    countDaysBetween(today, getDeadlineDate(deadline)) <= MAX_DAYS_UNTIL_URGENT
+  );
 }
 
 // "~" sorts after digits and "T": a date without a time is due at the end of its day.
