@@ -1,3 +1,4 @@
+import { collapseWhitespace } from "./capture/strings";
 import {
   MAX_DELEGATE_LENGTH,
   MAX_NOTE_LENGTH,
@@ -7,6 +8,8 @@ import {
 
 // Each function returns the message that says why its text cannot be saved, or undefined if it can.
 
+const isBlank = (text) => collapseWhitespace(text) === "";
+
 function validateLength(text, subject, maxLength) {
   const excessLength = text.trim().length - maxLength;
   if (excessLength <= 0) return undefined;
@@ -14,7 +17,7 @@ function validateLength(text, subject, maxLength) {
 }
 
 export function validateTitle(text) {
-  if (text.trim() === "") return "Give the task a title.";
+  if (isBlank(text)) return "Give the task a title.";
   return validateLength(text, "A title", MAX_TITLE_LENGTH);
 }
 
@@ -23,16 +26,16 @@ export function validateNote(text) {
 }
 
 export function validateDelegateName(text) {
-  if (text.trim() === "") return "Say who is taking it on.";
+  if (isBlank(text)) return "Say who is taking it on.";
   return validateLength(text, "A name", MAX_DELEGATE_LENGTH);
 }
 
 export function validateStepText(text) {
-  if (text.trim() === "") return "Say what the step is, or delete it.";
+  if (isBlank(text)) return "Say what the step is, or delete it.";
   return validateLength(text, "A step", MAX_STEP_LENGTH);
 }
 
 export function validateChangeDescription(text) {
-  if (text.trim() === "") return "Say what changed, in a few words.";
+  if (isBlank(text)) return "Say what changed, in a few words.";
   return validateLength(text, "This", MAX_NOTE_LENGTH);
 }

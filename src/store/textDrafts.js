@@ -10,3 +10,7 @@ export function setTextDraft(key, text) {
   if (text.trim() === "") textsByKey.delete(key);
   else textsByKey.set(key, text);
 }
+
+export function clearTextDrafts() {
+  textsByKey.clear();
+}

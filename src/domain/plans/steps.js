@@ -1,0 +1,41 @@
+import { formatMinutes } from "../dateFormats";
+import { MAX_STEPS_PER_TASK } from "../limits";
+import { normalizeName } from "../text";
+
+/** Returns "2 of 4 · 35 min left". A "+" marks a total that omits open steps without an estimate. */
+export function describePlanProgress(steps) {
+  const openSteps = steps.filter((step) => !step.isDone);
+  const countLabel = `${steps.length - openSteps.length} of ${steps.length}`;
+  const minutes = openSteps.reduce((sum, step) => sum + (step.minutes ?? 0), 0);
+  if (minutes === 0) return countLabel;
+  const suffix = openSteps.every((step) => step.minutes) ? "" : "+";
+  return `${countLabel} · ${formatMinutes(minutes)}${suffix} left`;
+}
+
+/** Returns the `order` of a step appended to the ordered `steps`. */
+export function getNextOrder(steps) {
+  return steps.length === 0 ? 0 : steps.at(-1).order + 1;
+}
+
+/** Returns the `{ id, order }` edits that move the step `stepId` to `toIndex`. */
+export function getMoveEdits(steps, stepId, toIndex) {
+  const movedStep = steps.find((step) => step.id === stepId);
+  if (!movedStep) return [];
+  const reorderedSteps = steps.filter((step) => step !== movedStep);
+  reorderedSteps.splice(toIndex, 0, movedStep);
+  return reorderedSteps.flatMap((step, order) =>
+    step.order === order ? [] : [{ id: step.id, order }],
+  );
+}
+
+export function hasSameText(step, otherStep) {
+  return normalizeName(step.text) === normalizeName(otherStep.text);
+}
+
+/** Returns those of `generatedSteps` that `steps` does not have yet and has room for. */
+export function selectNewSteps(steps, generatedSteps) {
+  return generatedSteps
+    .filter((generated) => !steps.some((step) => hasSameText(step, generated)))
+    .slice(0, Math.max(0, MAX_STEPS_PER_TASK - steps.length))
+    .map(({ text, minutes = null }) => ({ text, minutes, origin: "ai" }));
+}
