@@ -1,67 +1,82 @@
 import { useState } from "react";
-import { useForm } from "react-hook-form";
-import { View } from "react-native";
+import { useForm, useWatch } from "react-hook-form";
 import {
   findActiveTagByName,
   previewTags,
   validateTagName,
 } from "../../domain/tags";
+import { normalizeName } from "../../domain/text";
 import { useTags } from "../../hooks/useTags";
 import { Button } from "../common/Button";
-import { RowGroup } from "../common/Row";
+import { Row, RowGroup } from "../common/Row";
 import { CheckboxRow } from "../common/SelectionControls";
 import { Sheet } from "../common/Sheet";
 import { TextField } from "../common/TextField";
-import { useStyles } from "./TagPickerSheet.styles";
+import { TagDot } from "../tags/TagDot";
+
+const cleanName = (text) =>
+  text
+    .trim()
+    .replace(/^#(?=\p{L})/u, "")
+    .replace(/\s+/g, " ");
 
 const NAME_RULES = {
-  validate: (name) => name.trim() === "" || validateTagName(name, []),
+  validate: (text) =>
+    cleanName(text) === "" || validateTagName(cleanName(text), []),
 };
 
-/** Calls `onChange` with the chosen names when it closes. The caller creates the tags that are new. */
+/**
+ * Calls `onChange` with the chosen names when it closes, unless nothing was chosen or typed. The
+ * caller creates the tags that are new.
+ */
 export function TagPickerSheet({
   tagNames,
   proposedNames = [],
   onChange,
   onClose,
 }) {
-  const styles = useStyles();
-  const [selectedNames, setSelectedNames] = useState(tagNames);
+  // Only the user's own choices are state, so a tag that a sync changes meanwhile is not reverted.
+  const [choicesByName, setChoicesByName] = useState(new Map());
   const { control, handleSubmit, reset } = useForm({
+    mode: "onChange",
     defaultValues: { name: "" },
   });
+  const typedName = cleanName(useWatch({ control, name: "name" }));
+
   const storedTags = useTags().filter(
     (tag) => !tag.retiredAt || tagNames.includes(tag.name),
   );
-  const unstoredNames = [...proposedNames, ...selectedNames].filter(
-    (name) => !storedTags.some((tag) => tag.name === name),
+  const touchedNames = [...new Set([...tagNames, ...choicesByName.keys()])];
+  const selectedNames = touchedNames.filter(
+    (name) => choicesByName.get(name) ?? true,
   );
-  const tags = previewTags(storedTags, unstoredNames);
+  const tags = previewTags(
+    storedTags,
+    [...proposedNames, ...touchedNames].filter(
+      (name) => !storedTags.some((tag) => tag.name === name),
+    ),
+  );
+  const matchingTags = tags.filter((tag) =>
+    normalizeName(tag.name).includes(normalizeName(typedName)),
+  );
+  const typedTag = findActiveTagByName(tags, typedName);
+  const typedTagName = typedTag?.name ?? typedName;
+  const canCreateTag = typedName !== "" && !typedTag;
 
-  function appendTypedName(typedName) {
-    const name = findActiveTagByName(tags, typedName)?.name ?? typedName.trim();
-    return name === "" || selectedNames.includes(name)
-      ? selectedNames
-      : [...selectedNames, name];
-  }
-
-  const addTypedName = handleSubmit(({ name }) => {
-    setSelectedNames(appendTypedName(name));
+  function chooseName(name, isSelected) {
+    setChoicesByName(new Map(choicesByName).set(name, isSelected));
     reset();
-  });
-
-  const submitNames = handleSubmit(({ name }) => {
-    onClose();
-    onChange(appendTypedName(name));
-  });
-
-  function toggleName(name, isSelected) {
-    setSelectedNames(
-      isSelected
-        ? [...selectedNames, name]
-        : selectedNames.filter((selectedName) => selectedName !== name),
-    );
   }
+
+  const addTypedName = handleSubmit(() => {
+    if (typedTagName) chooseName(typedTagName, true);
+  });
+
+  const submitNames = handleSubmit(() => {
+    onClose();
+    if (typedTagName) onChange([...new Set([...selectedNames, typedTagName])]);
+    else if (choicesByName.size > 0) onChange(selectedNames);
+  });
 
   return (
     <Sheet
@@ -73,24 +88,31 @@ export function TagPickerSheet({
         control={control}
         name="name"
         rules={NAME_RULES}
-        label="New tag"
+        label="Find or create a tag"
         placeholder="A project, role or deliverable"
         returnKeyType="done"
         onSubmitEditing={() => addTypedName()}
       />
-      {tags.length > 0 && (
+      {(matchingTags.length > 0 || canCreateTag) && (
         <RowGroup>
-          {tags.map(({ id, name, color }) => (
+          {matchingTags.map(({ id, name, color, retiredAt }) => (
             <CheckboxRow
               key={id ?? name}
               label={name}
-              leading={
-                <View style={[styles.dot, { backgroundColor: color }]} />
-              }
+              value={retiredAt ? "Retired" : undefined}
+              leading={<TagDot color={color} />}
               isChecked={selectedNames.includes(name)}
-              onChange={(isSelected) => toggleName(name, isSelected)}
+              onChange={(isSelected) => chooseName(name, isSelected)}
             />
           ))}
+          {canCreateTag && (
+            <Row
+              icon="plus"
+              label={`Create “${typedName}”`}
+              trailing={null}
+              onPress={() => addTypedName()}
+            />
+          )}
         </RowGroup>
       )}
     </Sheet>

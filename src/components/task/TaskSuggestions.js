@@ -1,3 +1,71 @@
-export function TaskSuggestions() {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { isFlagged, shouldSuggestCritical } from "../../domain/tasks";
+import { Zone } from "../../domain/zones";
+import { useApp, useAppStore } from "../../hooks/useApp";
+import { deleteTask } from "../../store/binActions";
+import { moveTask } from "../../store/taskActions";
+import { PillButton } from "../common/PillButton";
+import { DelegateSheet } from "./DelegateSheet";
+import { useStyles } from "./TaskSuggestions.styles";
+
+function RolloverActions({ task, onDrop }) {
+  const styles = useStyles();
+  const app = useApp();
+  const navigation = useNavigation();
+  const [isDelegating, setIsDelegating] = useState(false);
+
+  // In Task Detail itself, this only sets the parameter.
+  function handleBreakDown() {
+    navigation.navigate("TaskDetail", {
+      taskId: task.id,
+      shouldBreakDown: true,
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <PillButton
+        label="Break down"
+        style={styles.action}
+        onPress={handleBreakDown}
+      />
+      <PillButton
+        label="Delegate"
+        style={styles.action}
+        onPress={() => setIsDelegating(true)}
+      />
+      <PillButton
+        label="Drop"
+        style={styles.action}
+        onPress={onDrop ?? (() => deleteTask(app, task))}
+      />
+      {isDelegating && (
+        <DelegateSheet task={task} onClose={() => setIsDelegating(false)} />
+      )}
+    </View>
+  );
+}
+
+/** The rollover actions and "Move to Critical", where they apply. `onDrop` replaces the action of Drop. */
+export function TaskSuggestions({ task, onDrop, style }) {
+  const app = useApp();
+  const isDueSoon = useAppStore("clock", (state) =>
+    shouldSuggestCritical(task, state.today),
+  );
+
+  if (!isDueSoon && !isFlagged(task)) return null;
+  return (
+    <View style={style}>
+      {isFlagged(task) && <RolloverActions task={task} onDrop={onDrop} />}
+      {isDueSoon && (
+        <PillButton
+          icon="zap"
+          label="Move to Critical"
+          onPress={() => moveTask(app, task, Zone.CRITICAL)}
+        />
+      )}
+    </View>
+  );
 }

@@ -1,0 +1,152 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useApp } from "../../hooks/useApp";
+import { usePlanGeneration } from "../../hooks/usePlanGeneration";
+import { usePlanAllowanceCheck } from "../../hooks/usePlanRequest";
+import { deleteTask } from "../../store/binActions";
+import { setTaskDone, updateTask } from "../../store/taskActions";
+import { spacing } from "../../theme";
+import { NavigationHeader } from "../common/Headers";
+import { IconButton } from "../common/IconButton";
+import { MenuSheet } from "../common/MenuSheet";
+import { ScreenFooter } from "../common/Screen";
+import { DeferSheet } from "../later/DeferSheet";
+import { PlanSection } from "../plan/PlanSection";
+import { RevisionSheet } from "../plan/RevisionSheet";
+import { DelegateSheet } from "../task/DelegateSheet";
+import { ParkedNote } from "../task/ParkedNote";
+import { TaskSuggestions } from "../task/TaskSuggestions";
+import { ZonePicker } from "../task/ZonePicker";
+import { TaskFooter } from "./TaskFooter";
+import { TaskProperties, TaskSchedule } from "./TaskProperties";
+import { TaskStatusNotice } from "./TaskStatusNotice";
+import { TitleField } from "./TitleField";
+import { useStyles } from "./TaskEditor.styles";
+
+/** Task Detail for a task that is on the Board or in Later. */
+export function TaskEditor({ task }) {
+  const styles = useStyles();
+  const app = useApp();
+  const navigation = useNavigation();
+  const scrollRef = useRef(null);
+  const planOffsetRef = useRef(0);
+  const addStepInputRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [sheetName, setSheetName] = useState(null);
+  const checkAllowance = usePlanAllowanceCheck();
+  const generation = usePlanGeneration(task.id, {
+    onGenerated: () =>
+      requestAnimationFrame(() =>
+        scrollRef.current?.scrollTo({ y: planOffsetRef.current }),
+      ),
+    onManualPlan: () => addStepInputRef.current?.focus(),
+  });
+
+  const closeSheet = () => setSheetName(null);
+  const openDelegateSheet = () => setSheetName("delegate");
+
+  function openRevisionSheet() {
+    if (checkAllowance()) setSheetName("revision");
+  }
+
+  function handleZoneChange(zone) {
+    if (zone === task.zone && !task.unsorted) return;
+    app.services.haptics.playSelection();
+    updateTask(app, task.id, { zone, unsorted: false });
+  }
+
+  function handleDelete() {
+    navigation.goBack();
+    deleteTask(app, task);
+  }
+
+  const openTaskItems = [
+    {
+      icon: "list",
+      label: task.steps.length > 0 ? "Generate more steps" : "Generate plan",
+      onPress: generation.startGeneration,
+    },
+    { icon: "user", label: "Delegate", onPress: openDelegateSheet },
+    { icon: "moon", label: "Later", onPress: () => setSheetName("later") },
+  ];
+  const menuItems = [
+    {
+      icon: task.isDone ? "rotate-ccw" : "check-circle",
+      label: task.isDone ? "Reopen" : "Complete",
+      onPress: () => setTaskDone(app, task.id, !task.isDone),
+    },
+    ...(task.isDone ? [] : openTaskItems),
+    {
+      icon: "trash-2",
+      label: "Delete",
+      isDestructive: true,
+      onPress: handleDelete,
+    },
+  ];
+
+  return (
+    <>
+      <NavigationHeader>
+        <IconButton
+          label="More"
+          icon="more-horizontal"
+          onPress={() => setSheetName("menu")}
+        />
+      </NavigationHeader>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+        // Each added step moves the focused input down.
+        onContentSizeChange={() =>
+          scrollRef.current?.assureFocusedInputVisible()
+        }
+      >
+        <TitleField task={task} />
+        <ZonePicker value={task.zone} onChange={handleZoneChange} />
+        <TaskStatusNotice task={task} />
+        <TaskSuggestions
+          task={task}
+          onDrop={handleDelete}
+          style={styles.suggestions}
+        />
+        <TaskProperties task={task} onEditDelegate={openDelegateSheet} />
+        <ParkedNote task={task} />
+        <PlanSection
+          task={task}
+          addStepInputRef={addStepInputRef}
+          onAddSteps={generation.dismissFailure}
+          onLayout={(event) => {
+            planOffsetRef.current = event.nativeEvent.layout.y;
+          }}
+        />
+        {!task.isDone && <TaskSchedule task={task} />}
+      </KeyboardAwareScrollView>
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <ScreenFooter>
+          <TaskFooter
+            task={task}
+            generation={generation}
+            onRevise={openRevisionSheet}
+          />
+        </ScreenFooter>
+      </View>
+      {sheetName === "menu" && (
+        <MenuSheet title={task.title} items={menuItems} onClose={closeSheet} />
+      )}
+      {sheetName === "delegate" && (
+        <DelegateSheet task={task} onClose={closeSheet} />
+      )}
+      {sheetName === "later" && <DeferSheet task={task} onClose={closeSheet} />}
+      {sheetName === "revision" && (
+        <RevisionSheet task={task} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
