@@ -24,7 +24,7 @@ export function DeveloperSheet({ onClose, onSampleDataLoad }) {
         <SwitchRow
           icon="wifi-off"
           label="Go offline"
-          description="Fails every request until a restart"
+          description="Fails every request"
           isChecked={switches.isOffline}
           onChange={(isOffline) => updateSwitches({ isOffline })}
         />

@@ -77,7 +77,7 @@ export function BackupScreen({ navigation }) {
           />
         </InfoCard>
         <Text variant="caption" color="secondaryText" isCentered>
-          A backup has no password, so anyone who has the file can read it.
+          Keep it private: anyone with the file can read it.
         </Text>
       </ScreenBody>
       {(failure || restoration) && (

@@ -59,7 +59,7 @@ export function SettingsScreen({ navigation }) {
           <SwitchRow
             icon="smartphone"
             label="Always sort on this phone"
-            description="Text is sorted here, without AI. Scans still need it."
+            description="Your text isn’t sent for sorting"
             isChecked={alwaysSortOnDevice}
             onChange={(isChecked) =>
               updatePreferences(app, { alwaysSortOnDevice: isChecked })

@@ -12,14 +12,20 @@ const BENEFITS = [
   { icon: "book-open", label: "Every week you’ve ever finished" },
 ];
 
-/** What every state of the Paywall starts with: the logo, `title` and the benefits. */
-export function PaywallBody({ title = "Quadrille Premium", children }) {
+/** What every state of the Paywall starts with: `notice` or else the logo, `title` and the benefits. */
+export function PaywallBody({
+  title = "Quadrille Premium",
+  notice,
+  isCentered = false,
+  children,
+}) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   return (
-    <ScreenBody style={styles.body}>
+    <ScreenBody style={[styles.body, isCentered && styles.centeredBody]}>
+      {notice}
       <View style={styles.introduction}>
-        {!isCompact && <Logo size={60} />}
+        {!notice && !isCompact && <Logo size={isCentered ? 100 : 60} />}
         <Text role="heading" variant="title" isCentered>
           {title}
         </Text>

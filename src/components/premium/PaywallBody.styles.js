@@ -3,6 +3,7 @@ import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
   body: { paddingBottom: spacing.sm },
+  centeredBody: { justifyContent: "center", paddingBottom: spacing.xxl },
   introduction: {
     alignItems: "center",
     gap: spacing.md,

@@ -11,23 +11,29 @@ function PlanOption({ plan, isSelected, onPress }) {
   const name = PLAN_NAMES[plan.id];
   const { summary } = getPlanLabels(plan);
   const price = isSoldOut(plan) ? "Sold out" : plan.price;
+  const color = isSoldOut(plan) ? "secondaryText" : "text";
   return (
     <Touchable
       role="radio"
       label={`${name}, ${price}, ${summary}`}
       aria-checked={isSelected}
-      isDisabled={isSoldOut(plan)}
+      // Unlike isDisabled, this keeps the text at full contrast.
+      disabled={isSoldOut(plan)}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <RadioMark isChecked={isSelected} />
       <View style={styles.labels}>
-        <Text variant="bodyMedium">{name}</Text>
+        <Text variant="bodyMedium" color={color}>
+          {name}
+        </Text>
         <Text variant="caption" color="secondaryText">
           {summary}
         </Text>
       </View>
-      <Text variant="bodyMedium">{price}</Text>
+      <Text variant="bodyMedium" color={color}>
+        {price}
+      </Text>
     </Touchable>
   );
 }

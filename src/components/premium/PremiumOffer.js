@@ -12,6 +12,18 @@ import { PaywallBody } from "./PaywallBody";
 import { getPlanLabels } from "./planLabels";
 import { PlanList, PlanListSkeleton } from "./PlanList";
 
+function ExpiryNotice({ expiresAt }) {
+  const { locale } = useApp().services;
+  // A refunded lifetime plan has no expiresAt.
+  const endDate = expiresAt ? ` on ${formatLongDate(expiresAt, locale)}` : "";
+  return (
+    <Notice
+      icon="clock"
+      message={`Your Premium ended${endDate}. Everything you made is still here.`}
+    />
+  );
+}
+
 function PlanSection({ paywall }) {
   const isOnline = useAppStore("network", (state) => state.isOnline);
 
@@ -61,22 +73,21 @@ function PrimaryAction({ paywall }) {
 
 /** The Paywall of a user without Premium. `paywall` is the result of `usePaywall`. */
 export function PremiumOffer({ paywall, feature }) {
-  const { locale } = useApp().services;
   const { status, expiresAt } = useEntitlement();
   const isLimited = useHasLimits();
-  const endDate = expiresAt ? ` on ${formatLongDate(expiresAt, locale)}` : "";
+  const limitNotice = feature ? <LimitNotice feature={feature} /> : null;
 
   return (
     <>
-      <PaywallBody>
-        {status === "expired" ? (
-          <Notice
-            icon="clock"
-            message={`Your Premium ended${endDate}. Everything you made is still here.`}
-          />
-        ) : (
-          <LimitNotice feature={feature} />
-        )}
+      <PaywallBody
+        notice={
+          status === "expired" ? (
+            <ExpiryNotice expiresAt={expiresAt} />
+          ) : (
+            limitNotice
+          )
+        }
+      >
         <PlanSection paywall={paywall} />
         <Text variant="caption" color="secondaryText" isCentered>
           {isLimited

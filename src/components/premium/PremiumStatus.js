@@ -20,7 +20,9 @@ function StatusPage({ title, children }) {
   const navigation = useNavigation();
   return (
     <>
-      <PaywallBody title={title}>{children}</PaywallBody>
+      <PaywallBody title={title} isCentered>
+        {children}
+      </PaywallBody>
       <ScreenFooter hasDivider={false}>
         <Button label="Done" onPress={() => navigation.goBack()} />
       </ScreenFooter>
