@@ -2,6 +2,12 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 const ES_MODULE_PACKAGES = ["uuid"];
 
+const COMMON_OPTIONS = {
+  modulePathIgnorePatterns: ["<rootDir>/server"],
+  // Jest's resolver misreads the two-wildcard pattern in chrono-node's exports.
+  moduleNameMapper: { "^chrono-node/en$": require.resolve("chrono-node/en") },
+};
+
 module.exports = {
   testTimeout: 30_000,
   watchman: false,
@@ -14,7 +20,7 @@ module.exports = {
         "<rootDir>/src/{api,db,domain,store,sync}/**/*.test.js",
         "<rootDir>/dev/**/*.test.js",
       ],
-      modulePathIgnorePatterns: ["<rootDir>/server"],
+      ...COMMON_OPTIONS,
     },
     {
       displayName: "native",
@@ -26,7 +32,7 @@ module.exports = {
         "<rootDir>/__tests__/*.test.js",
         "<rootDir>/src/{__tests__,components,hooks,navigation,screens,services}/**/*.test.js",
       ],
-      modulePathIgnorePatterns: ["<rootDir>/server"],
+      ...COMMON_OPTIONS,
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
       ),

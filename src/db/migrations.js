@@ -74,6 +74,7 @@ export const MIGRATIONS = [
     doneCount INTEGER NOT NULL, statistics TEXT NOT NULL,
     PRIMARY KEY (sequenceNumber, startDate)
   );
+  CREATE INDEX weekSummariesByDate ON weekSummaries (startDate, sequenceNumber, doneCount);
 
   CREATE TABLE captures (
     id TEXT PRIMARY KEY, kind TEXT NOT NULL, rawText TEXT NOT NULL, photoIds TEXT NOT NULL,

@@ -38,6 +38,19 @@ export async function getRowsById(connection, kind, ids) {
   );
 }
 
+function selectMetadata({ id, updatedAt, deletedAt, purgedAt }) {
+  return { id, updatedAt, deletedAt, purgedAt };
+}
+
+function removePurgedContent(row) {
+  if (!row.record.purgedAt) return row;
+  return {
+    ...row,
+    record: selectMetadata(row.record),
+    syncedCopy: row.syncedCopy && selectMetadata(row.syncedCopy),
+  };
+}
+
 async function insertRows(transaction, kind, rows) {
   const fields = getRecordFields(kind);
   const searchableFields = SEARCHABLE_FIELDS[kind];
@@ -47,15 +60,17 @@ async function insertRows(transaction, kind, rows) {
     "syncedCopy",
     ...(searchableFields ? ["searchText"] : []),
   ];
-  const values = rows.map(({ record, isDirty, syncedCopy }) => [
-    ...fields.map((field) => record[field]),
-    isDirty,
-    syncedCopy,
-    searchableFields &&
-      normalizeSearchText(
-        searchableFields.map((field) => record[field]).join("\n"),
-      ),
-  ]);
+  const values = rows
+    .map(removePurgedContent)
+    .map(({ record, isDirty, syncedCopy }) => [
+      ...fields.map((field) => record[field]),
+      isDirty,
+      syncedCopy,
+      searchableFields &&
+        normalizeSearchText(
+          searchableFields.map((field) => record[field]).join("\n"),
+        ),
+    ]);
   await transaction.runAsync(
     `INSERT OR REPLACE INTO ${TABLE_NAMES[kind]} (${columns.map((column) => `"${column}"`).join(", ")})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`,
@@ -124,13 +139,6 @@ function applyEdit(kind, previousRow, edit, now) {
     edit.updatedAt ?? 0,
   );
 
-  const { id, updatedAt, deletedAt, purgedAt } = record;
-  if (purgedAt)
-    return {
-      record: { id, updatedAt, deletedAt, purgedAt },
-      isDirty: true,
-      syncedCopy: null,
-    };
   return {
     record,
     isDirty: true,

@@ -22,13 +22,15 @@ function setSortJob(app, captureId, job) {
 async function runSortJob(app, capture, options) {
   try {
     const result = await classifyCapture(app, capture, options);
+    const review = { ...result, answers: {}, edits: {} };
     await saveCaptureChanges(app, async (transaction) => {
-      await writeCaptureChanges(transaction, capture.id, {
+      const isStored = await writeCaptureChanges(transaction, capture.id, {
         status: "review",
         error: null,
-        review: { ...result, answers: {}, edits: {} },
+        review,
       });
-      if (capture.kind === "photo") await writeUsage(app, transaction, "scan");
+      if (isStored && capture.kind === "photo")
+        await writeUsage(app, transaction, "scan");
     });
   } catch (error) {
     if (options.signal.aborted) return;

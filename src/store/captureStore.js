@@ -41,13 +41,14 @@ export async function saveCaptureChanges(app, operation) {
   return isSaved;
 }
 
-/** Does nothing if the capture was added or discarded meanwhile. */
+/** Returns false, and writes nothing, if the capture was added or discarded meanwhile. */
 export async function writeCaptureChanges(transaction, captureId, changes) {
   const capture = findCapture(
     { captures: await getCaptures(transaction) },
     captureId,
   );
   if (capture) await saveCapture(transaction, { ...capture, ...changes });
+  return Boolean(capture);
 }
 
 export function updateCapture(app, captureId, changes) {

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import { useApp } from "../../hooks/useApp";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { useTheme } from "../../hooks/useTheme";
 import { useStyles } from "./DateTimePicker.styles";
 
@@ -20,10 +21,12 @@ export function DateTimePicker({
   const { services } = useApp();
   const { colors } = useTheme();
 
-  function handleValueChange(event, date) {
+  // A new handler identity would make Android reopen the dialog and reset its selection.
+  const handleDismiss = useStableCallback(onClose);
+  const handleValueChange = useStableCallback((event, date) => {
     if (Platform.OS === "android") onClose();
     onChange(date);
-  }
+  });
 
   return (
     <services.DateTimePicker
@@ -33,7 +36,7 @@ export function DateTimePicker({
       minimumDate={minimumDate}
       accentColor={colors.highlight}
       onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       style={styles.picker}
     />
   );

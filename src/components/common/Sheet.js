@@ -1,4 +1,5 @@
 import { Portal } from "@gorhom/portal";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useId } from "react";
 import { Keyboard, Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -86,11 +87,7 @@ function SheetPanel({ title, description, onClose, footer, children }) {
   );
 }
 
-/**
- * A bottom sheet, open while it is mounted. Its content renders in SheetHost, so it does not see
- * the screen's route or a context that the screen provides.
- */
-export function Sheet({ onClose, ...panelProps }) {
+function SheetOverlay({ onClose, ...panelProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { lifecycle } = useApp().services;
@@ -128,4 +125,12 @@ export function Sheet({ onClose, ...panelProps }) {
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A bottom sheet, open while it is mounted and its screen is focused. Its content renders in
+ * SheetHost, so it does not see the screen's route or a context that the screen provides.
+ */
+export function Sheet(props) {
+  return useIsFocused() ? <SheetOverlay {...props} /> : null;
 }
