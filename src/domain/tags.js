@@ -1,4 +1,4 @@
-import { MAX_TAG_NAME_LENGTH } from "./limits";
+import { MAX_TAG_ALIASES, MAX_TAG_NAME_LENGTH } from "./limits";
 import { normalizeName } from "./text";
 
 /** Tag colors are user data that syncs, so they are the same in both themes. */
@@ -20,6 +20,9 @@ export const TAG_KINDS = [
   { kind: "role", label: "Role", pluralLabel: "Roles" },
   { kind: "deliverable", label: "Deliverable", pluralLabel: "Deliverables" },
 ];
+
+// Latin, full-width, ideographic and Arabic commas, semicolons and line breaks.
+const ALIAS_SEPARATOR = /[,，、،;\n]/;
 
 export function selectActiveTags(tags) {
   return tags.filter((tag) => !tag.retiredAt);
@@ -65,6 +68,36 @@ export function validateTagName(name, otherTags) {
     return `A tag name can have up to ${MAX_TAG_NAME_LENGTH} characters.`;
   const existingTag = findActiveTagByName(otherTags, name);
   return existingTag && `You already have a tag called “${existingTag.name}”.`;
+}
+
+/** Returns the distinct, trimmed names in the comma-separated `text`. */
+export function parseAliases(text) {
+  const aliasesByKey = new Map();
+  for (const alias of text.split(ALIAS_SEPARATOR)) {
+    const key = normalizeName(alias);
+    if (key !== "" && !aliasesByKey.has(key))
+      aliasesByKey.set(key, alias.trim());
+  }
+  return [...aliasesByKey.values()];
+}
+
+function findActiveTagByNameOrAlias(tags, name) {
+  return selectActiveTags(tags).find((tag) =>
+    [tag.name, ...tag.aliases].map(normalizeName).includes(normalizeName(name)),
+  );
+}
+
+/** Returns the message that says why `aliases` cannot join `otherTags`, or undefined if they can. */
+export function validateAliases(aliases, otherTags) {
+  if (aliases.length > MAX_TAG_ALIASES)
+    return `A tag can have up to ${MAX_TAG_ALIASES} other names.`;
+  if (aliases.some((alias) => alias.length > MAX_TAG_NAME_LENGTH))
+    return `Each name can have up to ${MAX_TAG_NAME_LENGTH} characters. Put commas between them.`;
+  for (const alias of aliases) {
+    const existingTag = findActiveTagByNameOrAlias(otherTags, alias);
+    if (existingTag)
+      return `“${alias}” already stands for your tag “${existingTag.name}”.`;
+  }
 }
 
 /** Returns the tags of `task` by name. A tag that sync has not delivered yet is omitted. */

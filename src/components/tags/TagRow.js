@@ -1,0 +1,56 @@
+import { findActiveTagByName } from "../../domain/tags";
+import { formatCount } from "../../domain/text";
+import { useApp } from "../../hooks/useApp";
+import { useTags } from "../../hooks/useTags";
+import { saveActiveTag } from "../../store/tagActions";
+import { Card } from "../common/Card";
+import { PillButton } from "../common/PillButton";
+import { Row } from "../common/Row";
+import { TagDot } from "./TagDot";
+
+function TagCard({ tag, ...rowProps }) {
+  return (
+    <Card isPadded={false}>
+      <Row
+        leading={<TagDot color={tag.color} />}
+        label={tag.name}
+        description={tag.aliases.length > 0 && `Also ${tag.aliases.join(", ")}`}
+        {...rowProps}
+      />
+    </Card>
+  );
+}
+
+export function ActiveTagRow({ tag, taskCount, onEdit }) {
+  return (
+    <TagCard
+      tag={tag}
+      value={taskCount > 0 && formatCount(taskCount, "task")}
+      onPress={onEdit}
+    />
+  );
+}
+
+/** Calls `onEdit` if the tag needs a new name before it can be active again. */
+export function RetiredTagRow({ tag, onEdit }) {
+  const app = useApp();
+  const tags = useTags();
+
+  function handleReactivate() {
+    if (findActiveTagByName(tags, tag.name)) onEdit();
+    else saveActiveTag(app, { id: tag.id, name: tag.name });
+  }
+
+  return (
+    <TagCard
+      tag={tag}
+      trailing={
+        <PillButton
+          label="Bring back"
+          aria-label={`Bring back ${tag.name}`}
+          onPress={handleReactivate}
+        />
+      }
+    />
+  );
+}
