@@ -1,4 +1,19 @@
+import { useAppStore } from "./useApp";
+
+function isPermissionDenied({ permission, hasRequestedPermission }) {
+  return (
+    permission === "blocked" ||
+    (permission === "requestable" && hasRequestedPermission)
+  );
+}
+
 /** Returns "on", "off" or "denied". */
 export function useReminderStatus() {
-  return "off";
+  const isEnabled = useAppStore(
+    "preferences",
+    (state) => state.remindersEnabled,
+  );
+  const isDenied = useAppStore("reminders", isPermissionDenied);
+  if (!isEnabled) return "off";
+  return isDenied ? "denied" : "on";
 }
