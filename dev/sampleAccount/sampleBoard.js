@@ -1,5 +1,6 @@
 import { subDays } from "date-fns/subDays";
 import { addDaysToDate, toDateString } from "../../src/domain/dates";
+import { SOMEDAY } from "../../src/domain/deferral";
 import { getOccurrenceOnOrAfter } from "../../src/domain/recurrence/getOccurrenceOnOrAfter";
 import { Zone } from "../../src/domain/zones";
 
@@ -116,7 +117,7 @@ export function createBoardTasks(now) {
       deferredUntil: addDaysToDate(today, 28),
       tagNames: ["Home"],
     },
-    { title: "Learn to sail", zone: STRATEGIC, deferredUntil: "9999-12-31" },
+    { title: "Learn to sail", zone: STRATEGIC, deferredUntil: SOMEDAY },
 
     {
       title: "Redesign the email signature",

@@ -74,7 +74,7 @@ const CLOSED_WEEKS = [
   [
     [CRITICAL, "File the VAT return", "Finance", "file"],
     [CRITICAL, "Fix the broken payment link", "Launch", "fix"],
-    [CRITICAL, "Get the boiler repaired", "Home"],
+    [STRATEGIC, "Get the boiler serviced", "Home"],
     [STRATEGIC, "Write the landing page", "Launch", "write"],
     [STRATEGIC, "Update the cash forecast", "Finance"],
     [STRATEGIC, "Meet the design agency", "Launch", "prepare"],

@@ -9,9 +9,11 @@ import {
 } from "../support/app";
 import {
   confirmWrapUp,
+  enablePremiumLimits,
   getWeekCards,
   loadGeneratedAccount,
   openAnalytics,
+  openFirstWeekLink,
   selectRange,
 } from "../support/weeks";
 import { saveScreenshots, test } from "./support";
@@ -95,6 +97,20 @@ test("Log @main", async ({ page }) => {
   await saveScreenshots(page, "log-task");
 });
 
+test("locked and missing weeks", async ({ page }) => {
+  await enablePremiumLimits(page);
+  await openApp(page, { path: "/weeks/unknown" });
+  await saveScreenshots(page, "week-missing");
+  await tapButton(page, "Open the Log");
+  await loadSampleAccount(page);
+  await getWeekCards(page).last().scrollIntoViewIfNeeded();
+  await saveScreenshots(page, "week-locked-log");
+  await tapButton(page, "Analytics");
+  await saveScreenshots(page, "week-locked-analytics");
+  await openFirstWeekLink(page);
+  await saveScreenshots(page, "week-locked");
+});
+
 test("Analytics @main", async ({ page }) => {
   await openApp(page, { path: "/analytics" });
   await loadSampleAccount(page);
@@ -121,7 +137,7 @@ test("Analytics in the first week", async ({ page }) => {
 
 test("Analytics of five years @main", async ({ page }) => {
   await openApp(page, { path: "/analytics" });
-  await loadGeneratedAccount(page);
+  await loadGeneratedAccount(page, { archivedTaskCount: 2500 });
   await selectRange(page, "6 months");
   await saveScreenshots(page, "analytics-long-months");
   await selectRange(page, "All");

@@ -1,4 +1,5 @@
-import { getButton, openTab, tapButton } from "./app";
+import { API_URL } from "./addresses";
+import { getButton, openApp, openTab, tapButton } from "./app";
 
 /** `options` are those of `loadGeneratedAccount` in dev/sampleAccount. */
 export function loadGeneratedAccount(page, options) {
@@ -31,4 +32,24 @@ export async function openAnalytics(page) {
 
 export function selectRange(page, name) {
   return page.getByRole("radio", { name }).tap();
+}
+
+/** Answers the app's configuration request with the premium flag on. Call it before `openApp`. */
+export function enablePremiumLimits(page) {
+  return page.route(`${API_URL}/config`, (route) =>
+    route.fulfill({ json: { premiumEnabled: true } }),
+  );
+}
+
+/** Restarts the app at the deep link of the oldest closed week. */
+export async function openFirstWeekLink(page) {
+  const week = await page.evaluate(() =>
+    globalThis.quadrille.app.database.read((connection) =>
+      connection.getFirstAsync(
+        "SELECT id FROM weeks WHERE sequenceNumber = 1",
+        [],
+      ),
+    ),
+  );
+  await openApp(page, { path: `/weeks/${week.id}` });
 }

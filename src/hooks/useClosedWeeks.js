@@ -1,17 +1,14 @@
 import { useCallback, useState } from "react";
 import { getClosedWeek, getLog, getWeekSummaries } from "../db/weeks";
+import { FIRST_LOG_PAGE_SIZE, LOG_PAGE_SIZE } from "../domain/weeks/log";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useFirstUnlockedSequenceNumber } from "./usePremium";
 
 const WEEK_KINDS = ["week"];
 
-// The first page fills a phone's screen.
-const FIRST_PAGE_SIZE = 8;
-const PAGE_SIZE = 26;
-
 /** Returns the query of `getLog`, with `loadNextPage` to extend its `weeks`. */
 export function useLog() {
-  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
+  const [limit, setLimit] = useState(FIRST_LOG_PAGE_SIZE);
   const query = useDatabaseQuery(
     useCallback((connection) => getLog(connection, limit), [limit]),
     WEEK_KINDS,
@@ -19,7 +16,7 @@ export function useLog() {
 
   function loadNextPage() {
     const { weeks, weekCount } = query.data;
-    if (weeks.length < weekCount) setLimit(weeks.length + PAGE_SIZE);
+    if (weeks.length < weekCount) setLimit(weeks.length + LOG_PAGE_SIZE);
   }
   return { ...query, loadNextPage };
 }

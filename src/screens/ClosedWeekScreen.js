@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useNavigationState } from "@react-navigation/native";
 import { useMemo } from "react";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
@@ -63,10 +63,34 @@ function UnlockedWeek({ week, taskId }) {
   );
 }
 
+function HeaderButton({ weekId, taskId }) {
+  const app = useApp();
+  const navigation = useNavigation();
+  const isOpenedFromWeek = useNavigationState(
+    ({ routes }) => routes.at(-2)?.name === "ClosedWeek",
+  );
+
+  if (!taskId)
+    return (
+      <IconButton
+        label="Export wins"
+        icon="share"
+        onPress={() => shareClosedWeekWins(app, weekId)}
+      />
+    );
+  if (isOpenedFromWeek) return null;
+  return (
+    <IconButton
+      label="See the whole week"
+      icon="grid"
+      onPress={() => navigation.replace("ClosedWeek", { weekId })}
+    />
+  );
+}
+
 /** Shows the closed week of `route.params.weekId`, or with `taskId` that task of the week. */
 export function ClosedWeekScreen({ route }) {
   const { weekId, taskId } = route.params;
-  const app = useApp();
   const calendar = useCalendar();
   const firstUnlockedSequenceNumber = useFirstUnlockedSequenceNumber();
   const query = useClosedWeek(weekId);
@@ -84,13 +108,7 @@ export function ClosedWeekScreen({ route }) {
   return (
     <Screen isFullWidth={!taskId}>
       <NavigationHeader title={formatWeekDates(week, calendar)}>
-        {!isLocked && !taskId && (
-          <IconButton
-            label="Export wins"
-            icon="share"
-            onPress={() => shareClosedWeekWins(app, weekId)}
-          />
-        )}
+        {!isLocked && <HeaderButton weekId={weekId} taskId={taskId} />}
       </NavigationHeader>
       {isLocked ? <LockedWeek /> : <UnlockedWeek week={week} taskId={taskId} />}
     </Screen>

@@ -8,7 +8,7 @@ import { WrapUpSummary } from "../components/wrapUp/WrapUpSummary";
 import { previewWrapUp } from "../domain/weeks/wrapUp";
 import { useApp } from "../hooks/useApp";
 import { useCalendar } from "../hooks/useCalendar";
-import { useBoardTasks } from "../hooks/useTasks";
+import { useUnarchivedTasks } from "../hooks/useTasks";
 import { wrapUpWeek } from "../store/wrapUpActions";
 
 function AlreadyWrappedUp({ onOpenBoard }) {
@@ -29,7 +29,7 @@ function AlreadyWrappedUp({ onOpenBoard }) {
 function WrapUpContent({ navigation }) {
   const app = useApp();
   const calendar = useCalendar();
-  const tasks = useBoardTasks();
+  const tasks = useUnarchivedTasks();
   const [shownSequenceNumber] = useState(calendar.openWeek.sequenceNumber);
   const livePreview = useMemo(
     () => previewWrapUp(tasks, calendar),

@@ -1,9 +1,10 @@
 import { writeRecords } from "../db/records";
 import { getTags } from "../db/tags";
 import { getUnarchivedTasks } from "../db/tasks";
-import { findFirstOccupiedZone, selectBoardTasks } from "../domain/board";
+import { findFirstOccupiedZone } from "../domain/board";
 import { getNextWeek } from "../domain/weeks/openWeek";
 import { createSnapshot } from "../domain/weeks/snapshot";
+import { selectWrapUpTasks } from "../domain/weeks/wrapUp";
 import { getBoardTasks, getCalendar } from "./boardStore";
 import { saveChanges } from "./saveChanges";
 import { hideToast } from "./toastStore";
@@ -12,7 +13,7 @@ async function writeClosedWeek(app, transaction, sequenceNumber) {
   const calendar = getCalendar(app);
   if (calendar.openWeek.sequenceNumber !== sequenceNumber) return null;
 
-  const tasks = selectBoardTasks(
+  const tasks = selectWrapUpTasks(
     await getUnarchivedTasks(transaction),
     calendar,
   );

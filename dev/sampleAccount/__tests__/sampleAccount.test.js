@@ -1,4 +1,11 @@
+import {
+  TABLE_NAMES,
+  buildRecordSql,
+  selectJson,
+} from "../../../src/db/recordSql";
 import { getRecentlyArchivedTasks } from "../../../src/db/tasks";
+import { RECORD_SCHEMAS } from "../../../src/domain/backup/recordSchemas";
+import { RECORD_KINDS } from "../../../src/domain/records";
 import { isFlagged } from "../../../src/domain/tasks";
 import { getBoardTasks, getCalendar } from "../../../src/store/boardStore";
 import { createTestApp } from "../../testing/createTestApp";
@@ -17,6 +24,33 @@ async function generateBoardTitles(seed) {
     .map((task) => task.title)
     .sort();
 }
+
+async function findInvalidRecords(app) {
+  const invalidRecords = [];
+  for (const kind of RECORD_KINDS) {
+    const sql = `SELECT json_group_array(${buildRecordSql(kind)}) AS json FROM ${TABLE_NAMES[kind]}`;
+    const records = await app.database.read((connection) =>
+      selectJson(connection, sql),
+    );
+    invalidRecords.push(
+      ...records.filter(
+        (record) => !RECORD_SCHEMAS[kind].safeParse(record).success,
+      ),
+    );
+  }
+  return invalidRecords;
+}
+
+test.each([
+  ["the sample", loadSampleAccount],
+  ["a generated", (app) => loadGeneratedAccount(app, SMALL_ACCOUNT)],
+])("every record of %s account matches its schema", async (_, loadAccount) => {
+  const app = await createTestApp();
+
+  await loadAccount(app);
+
+  expect(await findInvalidRecords(app)).toEqual([]);
+});
 
 test.each([
   ["2027-01-11T09:00", "2027-01-11"],

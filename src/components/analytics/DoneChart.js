@@ -9,7 +9,6 @@ import {
 } from "../../domain/weeks/statistics";
 import { ZONES, ZONE_LABELS } from "../../domain/zones";
 import { useCalendar } from "../../hooks/useCalendar";
-import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { Text } from "../common/Text";
 import { ChartCard } from "./ChartCard";
@@ -19,8 +18,11 @@ import { useStyles } from "./DoneChart.styles";
 const MAX_BAR_HEIGHT = 116;
 const MIN_BAR_HEIGHT = 2;
 const SEGMENT_GAP = 1.5;
-// With more columns than this, only the highest has room for its count.
-const MAX_WIDE_COLUMN_COUNT = 8;
+const MAX_BAR_WIDTH = 22;
+const MAX_TOTAL_BAR_WIDTH = 208;
+// With more columns than these, only the highest shows its count, and only the ends their dates.
+const MAX_COLUMNS_WITH_COUNTS = 13;
+const MAX_COLUMNS_WITH_DATES = 9;
 
 function ChartLabel(props) {
   const styles = useStyles();
@@ -99,12 +101,14 @@ function ZoneLegend() {
 export function DoneChart({ analytics }) {
   const styles = useStyles();
   const calendar = useCalendar();
-  const { isCompact } = useLayout();
   const { columns, weeksPerColumn, startDate, endDate } = analytics;
   const isAverage = weeksPerColumn > 1;
-  const isWide = columns.length <= MAX_WIDE_COLUMN_COUNT;
-  const hasColumnDates =
-    isWide && (!isCompact || columns.length <= MAX_WIDE_COLUMN_COUNT / 2);
+  const hasColumnCounts = columns.length <= MAX_COLUMNS_WITH_COUNTS;
+  const hasColumnDates = columns.length <= MAX_COLUMNS_WITH_DATES;
+  const barWidth = Math.min(
+    MAX_BAR_WIDTH,
+    Math.floor(MAX_TOTAL_BAR_WIDTH / columns.length),
+  );
   const counts = columns.map((column) => column.doneCount);
   const maxCount = Math.max(...counts);
 
@@ -125,15 +129,15 @@ export function DoneChart({ analytics }) {
               aria-label={describeColumn(column, isAverage, calendar)}
               style={styles.column}
             >
-              {(isWide || index === counts.lastIndexOf(maxCount)) && (
+              {(hasColumnCounts || index === counts.lastIndexOf(maxCount)) && (
                 <ChartLabel>{column.doneCount}</ChartLabel>
               )}
               <StackedBar
                 zoneCounts={column.zoneCounts}
-                width={isWide ? 22 : 8}
+                width={barWidth}
                 height={Math.max(
                   MIN_BAR_HEIGHT,
-                  (MAX_BAR_HEIGHT * column.doneCount) / Math.max(1, maxCount),
+                  (MAX_BAR_HEIGHT * column.doneCount) / (maxCount || 1),
                 )}
               />
               {hasColumnDates && (

@@ -10,7 +10,7 @@ export const useStyles = createThemedStyles(() => ({
     gap: spacing.lg,
   },
   ring: { alignItems: "center", justifyContent: "center" },
-  total: { position: "absolute" },
+  total: { position: "absolute", fontSize: 20 },
   legend: { flexGrow: 1, gap: 6 },
   legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   zoneName: { flexGrow: 1 },

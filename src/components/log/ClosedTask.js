@@ -14,6 +14,8 @@ import { NoteCard } from "../task/ParkedNote";
 import { ProgressCircle } from "../task/ProgressCircle";
 import { useStyles } from "./ClosedTask.styles";
 
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 function ClosedTaskFields({ task }) {
   const { locale } = useApp().services;
   const formatDay = (time) =>
@@ -69,7 +71,14 @@ export function ClosedTask({ task, tagsById }) {
     <ScreenBody tabIndex={0}>
       <View style={styles.titleRow}>
         <ProgressCircle task={task} size={34} />
-        <Text role="heading" variant="subtitle" selectable style={styles.title}>
+        <Text
+          role="heading"
+          variant={
+            task.title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "subtitle"
+          }
+          selectable
+          style={styles.title}
+        >
           {task.title}
         </Text>
       </View>

@@ -2,6 +2,10 @@ import { formatDate, formatDateRange } from "../dateFormats";
 import { ZONE_LABELS } from "../zones";
 import { findLeadingZones } from "./statistics";
 
+// The first page fills a phone's screen.
+export const FIRST_LOG_PAGE_SIZE = 8;
+export const LOG_PAGE_SIZE = 26;
+
 const MAX_DESCRIBED_TAG_COUNT = 2;
 
 const getYear = (date) => date.slice(0, 4);

@@ -1,11 +1,20 @@
+import { selectBoardTasks } from "../board";
 import { formatDate, formatDateRange } from "../dateFormats";
 import { countDaysBetween } from "../dates";
+import { isDeferredPastOpenWeek } from "../deferral";
 import { compareTasks, isFlagged } from "../tasks";
 import { formatCount } from "../text";
 import { getNextWeek, getWeekRecency } from "./openWeek";
 
 // A Wrap-Up in a week's last three days is on time, so that Friday ends a working week.
 const MIN_EARLY_DAY_COUNT = 3;
+
+/** Returns those of the unarchived `tasks` that a Wrap-Up archives or rolls over. */
+export function selectWrapUpTasks(tasks, calendar) {
+  return selectBoardTasks(tasks, calendar).filter(
+    (task) => !isDeferredPastOpenWeek(task, calendar),
+  );
+}
 
 function describeOutcome(doneCount, openCount, recency) {
   const explanation = "Here’s what happens when you confirm.";
@@ -51,17 +60,17 @@ function describeFlaggedTasks([firstTask, ...otherTasks]) {
 }
 
 function describeRollover(openCount, nextWeekDates) {
-  if (openCount === 0) return `A clean page for ${nextWeekDates}`;
+  if (openCount === 0) return `Nothing to carry into ${nextWeekDates}`;
   return `${openCount === 1 ? "It moves" : "They move"} to ${nextWeekDates}`;
 }
 
 /**
- * Describes what wrapping up the Board's `tasks` would do. Each of the three `groups` is
+ * Describes what a Wrap-Up would do to the unarchived `tasks`. Each of the three `groups` is
  * `{ key, label, description, tasks }`; the flagged tasks are also among the open ones.
  */
 export function previewWrapUp(tasks, calendar) {
   const { openWeek, today, locale } = calendar;
-  const sortedTasks = [...tasks].sort(
+  const sortedTasks = selectWrapUpTasks(tasks, calendar).sort(
     (a, b) => a.zone - b.zone || compareTasks(a, b),
   );
   const doneTasks = sortedTasks.filter((task) => task.isDone);
@@ -110,7 +119,7 @@ export function describeFinishedWrapUp(tasks) {
   const rolloverMessage =
     openCount > 0
       ? `${formatCount(openCount, "task")} came with you to the new week.`
-      : "The new week is a clean page.";
+      : "There was nothing to carry over.";
   if (doneCount === 0)
     return { title: "A fresh start", message: rolloverMessage };
   return {
