@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { NavigationHeader } from "../components/common/Headers";
+import { IconButton } from "../components/common/IconButton";
 import { Screen } from "../components/common/Screen";
 import { FocusActions } from "../components/focus/FocusActions";
 import { FocusEmptyState } from "../components/focus/FocusEmptyState";
@@ -7,11 +8,13 @@ import { FocusTask } from "../components/focus/FocusTask";
 import { NoteSheet } from "../components/focus/NoteSheet";
 import { useAppStore } from "../hooks/useApp";
 import { useFocusQueue } from "../hooks/useFocusQueue";
+import { useStepHistory } from "../hooks/useStepHistory";
 
 export function FocusScreen({ route }) {
   const selectedTaskId = route.params?.taskId;
   const { task, skippedCount, skipTask, resetSkippedTasks } =
     useFocusQueue(selectedTaskId);
+  const { completeStep, undoStep } = useStepHistory(task);
   const filterTag = useAppStore("board", (state) =>
     state.tagsById.get(state.filterTagId),
   );
@@ -24,7 +27,15 @@ export function FocusScreen({ route }) {
       <NavigationHeader
         isModal
         title={filterTag ? `Focus · ${filterTag.name}` : "Focus"}
-      />
+      >
+        {undoStep && (
+          <IconButton
+            label="Undo step"
+            icon="corner-up-left"
+            onPress={undoStep}
+          />
+        )}
+      </NavigationHeader>
       {task ? (
         <>
           <FocusTask
@@ -36,6 +47,7 @@ export function FocusScreen({ route }) {
           <FocusActions
             task={task}
             onOpenNote={openNote}
+            onCompleteStep={completeStep}
             onSkip={() => skipTask(task.id)}
           />
         </>

@@ -18,12 +18,12 @@ export function FocusEmptyState({ skippedCount, filterTag, onRestart }) {
             icon="coffee"
             tone="highlight"
             title="That’s everything"
-            message={`You set ${formatCount(skippedCount, "task")} aside for now. Take a break, or look again.`}
+            message={`You set ${formatCount(skippedCount, "task")} aside for now.\nTake a break, or look again.`}
           />
         ) : (
           <EmptyState
             title="All clear"
-            message={`${subject} needs you right now. Enjoy the quiet.`}
+            message={`${subject} needs you right now.\nEnjoy the quiet.`}
           />
         )}
       </ScreenBody>

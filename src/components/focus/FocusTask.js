@@ -6,7 +6,7 @@ import { ScreenBody } from "../common/Screen";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { NoteCard } from "../task/ParkedNote";
-import { ProgressCircle } from "../task/ProgressCircle";
+import { FocusCircle } from "./FocusCircle";
 import { FocusReasons } from "./FocusReasons";
 import { useStyles } from "./FocusTask.styles";
 
@@ -23,7 +23,7 @@ export function FocusTask({ task, isSelected, onOpenNote }) {
   return (
     <ScreenBody tabIndex={0} style={styles.body}>
       <View style={styles.summary}>
-        <ProgressCircle task={task} size={isLarge ? 160 : 88} />
+        <FocusCircle task={task} size={isLarge ? 160 : 88} />
         <View aria-live="polite" style={styles.texts}>
           <Text variant="label" color="secondaryText" isCentered>
             {describeStepProgress(task)}

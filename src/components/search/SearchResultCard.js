@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
-import { formatDateRange } from "../../domain/dateFormats";
 import { describeDeferral, getReturnDate } from "../../domain/deferral";
 import { findMatchExcerpts } from "../../domain/search/results";
+import { formatWeekDates } from "../../domain/weeks/log";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTagsById } from "../../hooks/useTags";
 import { Card } from "../common/Card";
@@ -34,15 +34,10 @@ function openTask(navigation, task, location) {
 
 function StatusChip({ task, location }) {
   const calendar = useCalendar();
-  if (location === "archive") {
-    const dateRange = formatDateRange(task.week, calendar.locale);
+  if (location === "archive")
     return (
-      <Chip
-        icon="book-open"
-        label={`${dateRange} ${task.week.endDate.slice(0, 4)}`}
-      />
+      <Chip icon="book-open" label={formatWeekDates(task.week, calendar)} />
     );
-  }
   if (location === "later") {
     const returnDate = getReturnDate(task, calendar.weekStartsOn);
     return <Chip icon="moon" label={describeDeferral(returnDate, calendar)} />;
