@@ -68,6 +68,7 @@ test("a task must contain every word", async () => {
 test.each([
   ["cafe", "Book the CAFÉ"],
   ["RÉSUMÉ", "Send resume"],
+  ["lodz", "Train to Łódź"],
   ["ПОЧТА", "почта"],
   ["sam’s", "Sam's gift"],
   ["%", "Ask for 10% off"],
