@@ -100,6 +100,15 @@ export function validateAliases(aliases, otherTags) {
   }
 }
 
+/** Returns the message that says why the retired `tag` cannot rejoin `tags` as it is, or undefined. */
+export function describeReactivationConflict(tag, tags) {
+  const existingTag = findActiveTagByName(tags, tag.name);
+  if (existingTag)
+    return `You now have another tag called “${existingTag.name}”. Give this one a new name to bring it back.`;
+  const aliasError = validateAliases(tag.aliases, tags);
+  return aliasError && `${aliasError} Change that to bring this tag back.`;
+}
+
 /** Returns the tags of `task` by name. A tag that sync has not delivered yet is omitted. */
 export function getTaskTags(task, tagsById) {
   return task.tagIds

@@ -1,4 +1,3 @@
-import { StackActions } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useApp } from "../hooks/useApp";
 
@@ -8,11 +7,8 @@ export function useReminderNavigation(navigationRef, isReady) {
 
   useEffect(() => {
     if (!isReady) return;
-    return notifier.addTapListener((taskId) => {
-      const { name, params } = navigationRef.getCurrentRoute();
-      if (name === "TaskDetail" && params.taskId === taskId) return;
-      // `navigate` would reuse the open screen of another task, with its form state.
-      navigationRef.dispatch(StackActions.push("TaskDetail", { taskId }));
-    });
+    return notifier.addTapListener((taskId) =>
+      navigationRef.navigate("TaskDetail", { taskId }),
+    );
   }, [notifier, navigationRef, isReady]);
 }

@@ -3,7 +3,7 @@ import { buildStatusReport } from "../domain/statusReport";
 import { getBoardTasks, getCalendar } from "./boardStore";
 import { showToast } from "./toastStore";
 
-/** Filters the Board by `filterTagId`, or by nothing if it is null. Leaves a zone with no open task. */
+/** Sets the filter, or clears it with null. The selected zone changes if it has no open task left. */
 export function setTagFilter(app, filterTagId) {
   const { selectedZone } = app.stores.board.getState();
   const tasks = filterTasksByTag(getBoardTasks(app), filterTagId);

@@ -12,7 +12,10 @@ async function applyReminders(app, reminders, scheduledTaskIds) {
   const previousReminders = app.stores.reminders.getState().reminders;
   const isScheduled = (reminder) =>
     scheduledTaskIds.includes(reminder.taskId) &&
-    previousReminders.some((previous) => shallow(previous, reminder));
+    shallow(
+      reminder,
+      previousReminders.find(({ taskId }) => taskId === reminder.taskId),
+    );
 
   // Cancelling comes first, so the pending count never exceeds the limit of iOS.
   for (const taskId of scheduledTaskIds) {

@@ -27,9 +27,13 @@ export async function saveActiveTag(
   return isCommitted && !nameError;
 }
 
-export async function retireTag(app, { id, name }) {
+/** Retires a tag, and stores the edits in `fields` with it. */
+export async function retireTag(app, { id, ...fields }) {
+  const name = fields.name.trim();
   const isSaved = await saveChanges(app, (transaction) =>
-    writeRecords(transaction, "tag", [{ id, retiredAt: transaction.now }]),
+    writeRecords(transaction, "tag", [
+      { ...fields, id, name, retiredAt: transaction.now },
+    ]),
   );
   if (isSaved)
     showUndoToast(app, `“${name}” is retired`, () =>

@@ -1,5 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { View } from "react-native";
 import { getRemainingBinDays } from "../../domain/bin";
 import { getTaskTags } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
@@ -12,6 +12,7 @@ import { Chip, ChipRow, TagChip, ZoneChip } from "../common/Chip";
 import { PillButton } from "../common/PillButton";
 import { SwipeableRow } from "../common/SwipeableRow";
 import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
 import { useStyles } from "./BinCard.styles";
 
 function RemainingDaysChip({ deletedAt }) {
@@ -32,6 +33,7 @@ function RemainingDaysChip({ deletedAt }) {
 export const BinCard = memo(function BinCard({ task, onPurge }) {
   const styles = useStyles();
   const app = useApp();
+  const navigation = useNavigation();
   const tagsById = useTagsById();
   return (
     <SwipeableRow
@@ -40,7 +42,10 @@ export const BinCard = memo(function BinCard({ task, onPurge }) {
       onAction={() => onPurge(task)}
     >
       <Card testID="bin-card" isPadded={false} style={styles.card}>
-        <View style={styles.summary}>
+        <Touchable
+          onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+          style={styles.summary}
+        >
           <Text variant="bodyMedium" numberOfLines={3}>
             {task.title}
           </Text>
@@ -58,7 +63,7 @@ export const BinCard = memo(function BinCard({ task, onPurge }) {
               <TagChip key={tag.id} tag={tag} />
             ))}
           </ChipRow>
-        </View>
+        </Touchable>
         <ButtonRow>
           <PillButton
             icon="rotate-ccw"

@@ -19,14 +19,7 @@ export function CoverageCard({ tasks }) {
   const ReportButton = useLayout().isCompact ? IconButton : PillButton;
   const { doneCount, totalCount, percent } = getCoverage(tasks);
 
-  if (totalCount === 0)
-    return (
-      <Card>
-        <Text variant="caption" color="secondaryText">
-          Nothing on this week’s Board is tagged “{tag.name}”.
-        </Text>
-      </Card>
-    );
+  if (totalCount === 0) return null;
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.coverage}>

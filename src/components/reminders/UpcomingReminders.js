@@ -24,7 +24,7 @@ export function UpcomingReminders() {
         {upcomingReminders.length === 0 && (
           <Row
             label="Nothing yet"
-            description="Give a task a deadline and its reminder shows up here."
+            description="Give a task a deadline to get a reminder."
           />
         )}
         {upcomingReminders

@@ -1,4 +1,4 @@
-import { findActiveTagByName } from "../../domain/tags";
+import { describeReactivationConflict } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
 import { useTags } from "../../hooks/useTags";
@@ -31,13 +31,13 @@ export function ActiveTagRow({ tag, taskCount, onEdit }) {
   );
 }
 
-/** Calls `onEdit` if the tag needs a new name before it can be active again. */
+/** Calls `onEdit` if the tag needs a new name or alias before it can be active again. */
 export function RetiredTagRow({ tag, onEdit }) {
   const app = useApp();
   const tags = useTags();
 
   function handleReactivate() {
-    if (findActiveTagByName(tags, tag.name)) onEdit();
+    if (describeReactivationConflict(tag, tags)) onEdit();
     else saveActiveTag(app, { id: tag.id, name: tag.name });
   }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { RECORD_DEFAULTS } from "../../domain/records";
 import {
-  findActiveTagByName,
+  describeReactivationConflict,
   parseAliases,
   pickTagColor,
 } from "../../domain/tags";
@@ -43,23 +43,21 @@ export function TagSheet({ tag, onClose }) {
     formState: { isDirty, isSubmitting },
   } = useForm({ defaultValues: getDefaultValues(tag, otherTags) });
   const { title, submitLabel } = getSheetTexts(tag);
-  const conflictingTag =
-    tag?.retiredAt && findActiveTagByName(otherTags, tag.name);
+  const conflictMessage =
+    tag?.retiredAt && describeReactivationConflict(tag, otherTags);
 
-  const submitForm = handleSubmit(async ({ aliasText, ...fields }) => {
-    const aliases = parseAliases(aliasText);
-    if (await saveActiveTag(app, { ...fields, id: tag?.id, aliases }))
-      onClose();
-  });
-
-  async function handleRetire() {
-    if (await retireTag(app, tag)) onClose();
+  function submitForm(saveTag) {
+    return handleSubmit(async ({ aliasText, ...fields }) => {
+      const aliases = parseAliases(aliasText);
+      if (await saveTag(app, { ...fields, id: tag?.id, aliases })) onClose();
+    })();
   }
 
   if (isConfirmingDiscard)
     return (
       <ConfirmSheet
         title="Discard your changes?"
+        description="What you entered for this tag hasn’t been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={onClose}
@@ -74,13 +72,13 @@ export function TagSheet({ tag, onClose }) {
           variant="secondary"
           icon="archive"
           label="Retire"
-          onPress={handleRetire}
+          onPress={() => submitForm(retireTag)}
         />
       )}
       <Button
         label={submitLabel}
         isLoading={isSubmitting}
-        onPress={() => submitForm()}
+        onPress={() => submitForm(saveActiveTag)}
       />
     </ButtonRow>
   );
@@ -90,11 +88,8 @@ export function TagSheet({ tag, onClose }) {
       footer={footer}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
-      {conflictingTag && (
-        <Notice
-          icon="info"
-          message={`You now have another tag called “${conflictingTag.name}”. Give this one a new name to bring it back.`}
-        />
+      {Boolean(conflictMessage) && (
+        <Notice icon="info" message={conflictMessage} />
       )}
       <TagFields control={control} otherTags={otherTags} autoFocus={!tag} />
     </Sheet>

@@ -1,5 +1,6 @@
 import {
   TAG_COLORS,
+  describeReactivationConflict,
   groupActiveTagsByKind,
   parseAliases,
   pickTagColor,
@@ -58,6 +59,26 @@ describe("validateAliases", () => {
   ])("rejects %s", (_, aliases, expectedMessage) => {
     expect(validateAliases(aliases, TAGS)).toMatch(expectedMessage);
   });
+});
+
+describe("describeReactivationConflict", () => {
+  test("finds no conflict between a retired tag and itself", () => {
+    expect(describeReactivationConflict(RETIRED_TAG, TAGS)).toBeUndefined();
+  });
+
+  test.each([
+    [{ name: "hiring" }, /another tag called “hiring”/],
+    [{ aliases: ["Recruiting"] }, /“recruiting” already stands for/],
+  ])(
+    "names the conflict with an active tag that has %j",
+    (fields, expectedMessage) => {
+      const tags = [{ ...LAUNCH_TAG, ...fields }];
+
+      expect(describeReactivationConflict(RETIRED_TAG, tags)).toMatch(
+        expectedMessage,
+      );
+    },
+  );
 });
 
 test("picks the first color that no active tag has", () => {

@@ -49,12 +49,12 @@ test("opens the task of the reminder that launched the app above the tabs", () =
   expect(getStack()).toEqual(["Tabs", "task1"]);
 });
 
-test("opens a tapped reminder's task above another open task", () => {
+test("replaces another open task with that of a tapped reminder", () => {
   const notifier = launchFromReminder("task1");
 
   act(() => notifier.tapReminder("task2"));
 
-  expect(getStack()).toEqual(["Tabs", "task1", "task2"]);
+  expect(getStack()).toEqual(["Tabs", "task2"]);
 });
 
 test("opens no second screen for the task that is already open", () => {

@@ -90,6 +90,7 @@ describe("shareStatusReport", () => {
 
   test.each([
     [{ deadline: "2027-01-11" }, "• Ship — due Mon 11 Jan"],
+    [{ deadline: "2028-01-14" }, "• Ship — due Fri, 14 Jan 2028"],
     [{ deadline: "2027-01-10" }, "• Ship — overdue, was due Sun 10 Jan"],
     [
       { deadline: "2027-01-15", delegatedTo: "Sam" },

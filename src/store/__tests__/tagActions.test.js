@@ -55,6 +55,15 @@ test("a retired tag stays on its tasks", async () => {
   expect(getStoredTask(app, taskId).tagIds).toEqual([launchTag.id]);
 });
 
+test("retiring stores an edit made at the same time", async () => {
+  await retireTag(app, { id: launchTag.id, name: "Launch 2026" });
+
+  expect(getLaunchTag()).toMatchObject({
+    name: "Launch 2026",
+    retiredAt: app.services.getCurrentTime(),
+  });
+});
+
 test("retiring the filter's tag clears the filter", async () => {
   setTagFilter(app, launchTag.id);
 
