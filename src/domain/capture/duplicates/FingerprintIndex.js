@@ -15,13 +15,12 @@ function appendValue(map, key, value) {
 
 /** Returns `token` and its one-letter deletions. Tokens that are one edit apart share a key. */
 function getSpellingKeys(token) {
-  if (!canBeMisread(token)) return [token];
-  return [
-    token,
-    ...token
-      .split("")
-      .map((letter, index) => token.slice(0, index) + token.slice(index + 1)),
-  ];
+  const keys = [token];
+  if (!canBeMisread(token)) return keys;
+  for (let index = 0; index < token.length; index += 1) {
+    keys.push(token.slice(0, index) + token.slice(index + 1));
+  }
+  return keys;
 }
 
 /** An inverted index that finds the values with the same or a similar fingerprint. */
@@ -44,28 +43,31 @@ export class FingerprintIndex {
 
   /** Returns `{ value, fingerprint, similarity }` for each match. An empty fingerprint has none. */
   findMatches(query) {
-    if (!query) return [];
-    return [...this.findCandidates(query)].flatMap((fingerprint) => {
+    const matches = [];
+    for (const fingerprint of this.findCandidates(query)) {
       const similarity = compareFingerprints(
         query,
         fingerprint,
         this.minMisreadLength,
       );
-      if (similarity === Similarity.DIFFERENT) return [];
-      return this.valuesByFingerprint
-        .get(fingerprint)
-        .map((value) => ({ value, fingerprint, similarity }));
-    });
+      if (similarity === Similarity.DIFFERENT) continue;
+      for (const value of this.valuesByFingerprint.get(fingerprint)) {
+        matches.push({ value, fingerprint, similarity });
+      }
+    }
+    return matches;
   }
 
   indexTokens(fingerprint) {
     const tokens = fingerprint.split(" ");
+    const [canonicalVerb] = canonicalizeVerb(tokens);
+    if (canonicalVerb !== tokens[0]) tokens.push(canonicalVerb);
     appendValue(
       this.fingerprintsByUnspacedForm,
       removeWordSpaces(fingerprint),
       fingerprint,
     );
-    for (const token of new Set([...tokens, canonicalizeVerb(tokens)[0]])) {
+    for (const token of tokens) {
       if (!this.fingerprintsByToken.has(token)) {
         for (const key of getSpellingKeys(token))
           appendValue(this.tokensBySpellingKey, key, token);
@@ -74,37 +76,41 @@ export class FingerprintIndex {
     }
   }
 
-  /** Returns the posting lists of `token` and of the tokens that are spelled like it. */
-  getPostingLists(token) {
-    const spellings = new Set(
-      getSpellingKeys(token).flatMap(
-        (key) => this.tokensBySpellingKey.get(key) ?? [],
-      ),
-    );
-    return [...spellings].map((spelling) =>
-      this.fingerprintsByToken.get(spelling),
-    );
+  /** Returns the fingerprints that contain `token`, or a token spelled like it. */
+  findFingerprintsWith(token) {
+    const spellings = new Set();
+    for (const key of getSpellingKeys(token)) {
+      for (const spelling of this.tokensBySpellingKey.get(key) ?? [])
+        spellings.add(spelling);
+    }
+    const fingerprints = new Set();
+    for (const spelling of spellings) {
+      for (const fingerprint of this.fingerprintsByToken.get(spelling))
+        fingerprints.add(fingerprint);
+    }
+    return fingerprints;
   }
 
-  /** Prefix filter: a match lacks at most `maxMissingCount` tokens, so it has one of the rarest. */
+  /** Returns the fingerprints that share enough tokens with `query` to reach the overlap threshold. */
   findCandidates(query) {
-    const tokens = [...new Set(query.split(" "))];
+    const tokens = query.split(" ");
     const canonicalTokens = canonicalizeVerb(tokens);
-    const listsByToken = tokens.map((token) => this.getPostingLists(token));
-    listsByToken[0].push(
-      this.fingerprintsByToken.get(canonicalTokens[0]) ?? [],
+    const tokenCount = Math.min(
+      new Set(tokens).size,
+      new Set(canonicalTokens).size,
     );
-    const maxMissingCount =
-      tokens.length -
-      Math.ceil(MIN_SIMILAR_OVERLAP * new Set(canonicalTokens).size);
-    const countPostings = (lists) =>
-      lists.reduce((count, list) => count + list.length, 0);
-    const rarestLists = listsByToken
-      .sort((a, b) => countPostings(a) - countPostings(b))
-      .slice(0, maxMissingCount + 1);
-    return new Set([
-      ...(this.fingerprintsByUnspacedForm.get(removeWordSpaces(query)) ?? []),
-      ...rarestLists.flat(2),
-    ]);
+    const candidates = new Set(
+      this.fingerprintsByUnspacedForm.get(removeWordSpaces(query)),
+    );
+    const sharedCounts = new Map();
+    for (const token of new Set([canonicalTokens[0], ...tokens])) {
+      for (const fingerprint of this.findFingerprintsWith(token)) {
+        const sharedCount = (sharedCounts.get(fingerprint) ?? 0) + 1;
+        sharedCounts.set(fingerprint, sharedCount);
+        if (sharedCount / tokenCount >= MIN_SIMILAR_OVERLAP)
+          candidates.add(fingerprint);
+      }
+    }
+    return candidates;
   }
 }

@@ -25,8 +25,9 @@ const CANONICAL_VERBS = new Map(
 /** Returns `tokens` with the leading verb replaced by the first verb of its synonym group. */
 export function canonicalizeVerb(tokens) {
   const phrasalVerb = CANONICAL_VERBS.get(`${tokens[0]} ${tokens[1]}`);
-  const verb = phrasalVerb ?? CANONICAL_VERBS.get(tokens[0]) ?? tokens[0];
-  return [verb, ...tokens.slice(phrasalVerb ? 2 : 1)];
+  if (phrasalVerb) return [phrasalVerb, ...tokens.slice(2)];
+  const verb = CANONICAL_VERBS.get(tokens[0]);
+  return verb ? [verb, ...tokens.slice(1)] : tokens;
 }
 
 export function canBeMisread(token) {
@@ -38,21 +39,28 @@ function isOneEditApart(a, b) {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;
   let index = 0;
   while (a[index] === b[index]) index += 1;
-  const haveSameTail = (offsetA, offsetB) =>
-    a.slice(index + offsetA) === b.slice(index + offsetB);
-  const isTransposed = a[index] === b[index + 1] && a[index + 1] === b[index];
+  const [tailA, tailB] = [a.slice(index), b.slice(index)];
   return (
-    haveSameTail(1, 1) ||
-    haveSameTail(1, 0) ||
-    haveSameTail(0, 1) ||
-    (isTransposed && haveSameTail(2, 2))
+    tailA.slice(1) === tailB.slice(1) ||
+    tailA.slice(1) === tailB ||
+    tailA === tailB.slice(1) ||
+    tailA.charAt(1) + tailA.charAt(0) + tailA.slice(2) === tailB
   );
 }
 
+function countDistinct(tokens) {
+  return tokens.filter((token, index) => tokens.indexOf(token) === index)
+    .length;
+}
+
 function getJaccardIndex(tokensA, tokensB) {
-  const [a, b] = [new Set(tokensA), new Set(tokensB)];
-  const sharedCount = [...a].filter((token) => b.has(token)).length;
-  return sharedCount / (a.size + b.size - sharedCount);
+  const sharedCount = countDistinct(
+    tokensA.filter((token) => tokensB.includes(token)),
+  );
+  return (
+    sharedCount /
+    (countDistinct(tokensA) + countDistinct(tokensB) - sharedCount)
+  );
 }
 
 /** Returns whether `tokens` has a number, a letter or a month that `otherTokens` lacks. */
@@ -73,19 +81,27 @@ function haveOppositeMeaning(a, b) {
   return isNegated(a) !== isNegated(b) || getDirection(a) !== getDirection(b);
 }
 
+function isMisreading(a, b, minLength) {
+  return (
+    Math.max(a.length, b.length) >= minLength &&
+    isOneEditApart(a, b) &&
+    canBeMisread(a) &&
+    canBeMisread(b)
+  );
+}
+
 /** Returns `tokens` with each one-letter misreading of a token in `otherTokens` corrected. */
 function correctMisreadings(tokens, otherTokens, minLength) {
-  const isMisreading = (token, other) =>
-    Math.max(token.length, other.length) >= minLength &&
-    isOneEditApart(token, other) &&
-    canBeMisread(token) &&
-    canBeMisread(other) &&
-    !tokens.includes(other);
-  return tokens.map((token) =>
-    otherTokens.includes(token)
-      ? token
-      : (otherTokens.find((other) => isMisreading(token, other)) ?? token),
+  const unmatchedTokens = otherTokens.filter(
+    (token) => !tokens.includes(token),
   );
+  return tokens.map((token) => {
+    if (otherTokens.includes(token)) return token;
+    return (
+      unmatchedTokens.find((other) => isMisreading(token, other, minLength)) ??
+      token
+    );
+  });
 }
 
 function getNumbers(tokens) {
@@ -104,20 +120,19 @@ export function compareFingerprints(
   if (removeWordSpaces(fingerprintA) === removeWordSpaces(fingerprintB))
     return Similarity.SAME;
   const [a, b] = [fingerprintA.split(" "), fingerprintB.split(" ")];
-  if (hasOwnIdentifier(a, b) && hasOwnIdentifier(b, a))
-    return Similarity.DIFFERENT;
 
   const overlap = getJaccardIndex(a, b);
-  if (overlap > MAX_SIMILAR_OVERLAP) {
-    // "Chapter 2 exercise 3" has the tokens of "chapter 3 exercise 2".
-    if (getNumbers(a) !== getNumbers(b)) return Similarity.DIFFERENT;
-    return haveOppositeMeaning(a, b) ? Similarity.SIMILAR : Similarity.SAME;
-  }
   const looseOverlap = getJaccardIndex(
     canonicalizeVerb(correctMisreadings(a, b, minMisreadLength)),
     canonicalizeVerb(b),
   );
-  return Math.max(overlap, looseOverlap) >= MIN_SIMILAR_OVERLAP
-    ? Similarity.SIMILAR
-    : Similarity.DIFFERENT;
+  if (Math.max(overlap, looseOverlap) < MIN_SIMILAR_OVERLAP)
+    return Similarity.DIFFERENT;
+  if (hasOwnIdentifier(a, b) && hasOwnIdentifier(b, a))
+    return Similarity.DIFFERENT;
+  if (overlap <= MAX_SIMILAR_OVERLAP) return Similarity.SIMILAR;
+
+  // "Chapter 2 exercise 3" has the tokens of "chapter 3 exercise 2".
+  if (getNumbers(a) !== getNumbers(b)) return Similarity.DIFFERENT;
+  return haveOppositeMeaning(a, b) ? Similarity.SIMILAR : Similarity.SAME;
 }

@@ -1,5 +1,6 @@
 import { normalizeName } from "../../text";
 import { Similarity } from "./compareFingerprints";
+import { getSourceWordings } from "./fingerprint";
 import { canBeSameTask } from "./mergeDrafts";
 import { getTaskState, hasSameSourcePhrase } from "./taskOutcome";
 
@@ -13,10 +14,10 @@ const DONE_FIRST = ["done", "open", "archived", "binned"];
 export function isInOtherProject(draft, { value: task, similarity }, tagIndex) {
   const getProjectNames = ({ tagNames }) =>
     tagNames.filter(tagIndex.isProject).map(normalizeName);
-  const draftNames =
-    similarity === Similarity.SAME
-      ? [draft.projectName].filter(Boolean)
-      : getProjectNames(draft);
+  if (!draft.projectName && similarity === Similarity.SAME) return false;
+  const draftNames = draft.projectName
+    ? [draft.projectName]
+    : getProjectNames(draft);
   const taskNames = getProjectNames(task);
   return (
     draftNames.length > 0 &&
@@ -43,8 +44,9 @@ function getPairCosts(draft, task, context) {
   )
     ? 0
     : 1;
-  const wordingCost =
-    task.sourceFingerprint === draft.sourceFingerprint ? 0 : 1;
+  const wordingCost = getSourceWordings(task).includes(draft.sourceFingerprint)
+    ? 0
+    : 1;
   return [
     ...(isPhoto ? [scheduleCost, stateCost] : [stateCost, scheduleCost]),
     projectCost,
@@ -65,6 +67,7 @@ export function createTaskClaims(context) {
   const draftsByTask = new Map();
   const getDrafts = (task) => draftsByTask.get(task) ?? [];
   return {
+    getDrafts,
     isAvailable: (task, draft) =>
       getDrafts(task).every((other) => canBeSameTask(draft, other, context)),
     add: (task, draft) => draftsByTask.set(task, [...getDrafts(task), draft]),

@@ -2,6 +2,7 @@ import Fuse from "fuse.js/basic";
 
 import { createQuestion } from "../review/questions";
 import { Similarity } from "./compareFingerprints";
+import { mergeSourceWordings, getSourceWordings } from "./fingerprint";
 import { FingerprintIndex } from "./FingerprintIndex";
 import {
   createTaskClaims,
@@ -38,8 +39,9 @@ function indexTasks(context) {
     if (context.kind !== "photo" && (task.isArchived || task.deletedAt))
       continue;
     index.add(task.fingerprint, task);
-    if (task.sourceFingerprint !== task.fingerprint)
-      index.add(task.sourceFingerprint, task);
+    for (const wording of getSourceWordings(task)) {
+      if (wording !== task.fingerprint) index.add(wording, task);
+    }
   }
   return index;
 }
@@ -82,13 +84,21 @@ function findClosestValue(draft, matches) {
   return (bestResult?.item ?? matches[0])?.value;
 }
 
-function applyTaskMatch(draft, match, extraChanges, context) {
+function applyTaskMatch(draft, match, context) {
   const { action, changes } = getTaskOutcome(draft, match, context);
-  const allChanges = { ...changes, ...extraChanges };
   draft.action = action;
   draft.matchedTask = match.task;
-  draft.matchedTaskChanges =
-    Object.keys(allChanges).length > 0 ? allChanges : null;
+  draft.matchedTaskChanges = Object.keys(changes).length > 0 ? changes : null;
+}
+
+/** Makes the matched task store the wording of `draft`, so that its next capture matches exactly. */
+function storeWording(draft, claims) {
+  const task = draft.matchedTask;
+  const sourceFingerprint = mergeSourceWordings([
+    task,
+    ...claims.getDrafts(task),
+  ]);
+  draft.matchedTaskChanges = { ...draft.matchedTaskChanges, sourceFingerprint };
 }
 
 /**
@@ -121,6 +131,7 @@ export function resolveDuplicates(drafts, tagIndex, context) {
   );
   const claims = createTaskClaims(context);
   const pairsByDraft = pairSameTitles(matchesByDraft, claims, context);
+  const rewordedDrafts = [];
 
   for (const [draft, matches] of matchesByDraft) {
     const pair = pairsByDraft.get(draft);
@@ -128,11 +139,10 @@ export function resolveDuplicates(drafts, tagIndex, context) {
       const isSame =
         !needsConfirmation(draft, pair.task, context) ||
         confirmSameTask(draft, pair.task, getTaskState(pair.task));
-      if (isSame) applyTaskMatch(draft, pair, {}, context);
+      if (isSame) applyTaskMatch(draft, pair, context);
       continue;
     }
 
-    // After "Yes", the task stores this wording, so that the next capture of it matches exactly.
     const task = findClosestValue(
       draft,
       matches.filter(({ value }) => claims.isAvailable(value, draft)),
@@ -140,12 +150,8 @@ export function resolveDuplicates(drafts, tagIndex, context) {
     if (task) {
       if (confirmSameTask(draft, task, getTaskState(task))) {
         claims.add(task, draft);
-        applyTaskMatch(
-          draft,
-          { task, hasFinishedMatch: false },
-          { sourceFingerprint: draft.sourceFingerprint },
-          context,
-        );
+        applyTaskMatch(draft, { task, hasFinishedMatch: false }, context);
+        rewordedDrafts.push(draft);
       }
       continue;
     }
@@ -159,8 +165,9 @@ export function resolveDuplicates(drafts, tagIndex, context) {
     const line = findClosestValue(draft, addedLines);
     if (line && confirmSameTask(draft, line, "captured")) {
       mergeDraft(line, draft);
-      line.sourceFingerprint = draft.sourceFingerprint;
+      line.sourceFingerprint = mergeSourceWordings([line, draft]);
     }
   }
+  for (const draft of rewordedDrafts) storeWording(draft, claims);
   return questions;
 }

@@ -108,7 +108,7 @@ function splitUnderInlineHeading(text, isListItem, context) {
   )
     return null;
   const entries = splitEntries(body, isListItem, context);
-  if (isProject && entries.length === 1) return null;
+  if ((isProject || heading.isOnlyDay) && entries.length === 1) return null;
   return entries.map((entry) => inheritFields(entry, heading));
 }
 

@@ -13,6 +13,7 @@ import {
   URGENT_LABELS,
 } from "../words/lists";
 import { CLEAR_VERBS, isVerb } from "../words/verbs";
+import { startsWithCommand } from "./fillers";
 import { readMarks } from "./readMarks";
 
 const MAX_HEADING_LENGTH = 120;
@@ -41,7 +42,7 @@ function isListTitle(label) {
   const isTitle =
     hasOnlyTitleWords &&
     words.some((word) => LIST_NOUNS.has(word)) &&
-    !CLEAR_VERBS.has(words[0]);
+    !startsWithCommand(label);
   return (
     isTitle ||
     OPEN_LABELS.has(label) ||
@@ -67,7 +68,9 @@ export function classifyHeading(name, context) {
   if (!schedule?.hasDate && !schedule?.recurrenceRule)
     return { kind: "project", header: text, isUrgent };
   const scheduleText = schedule.phrase;
-  const remainingLabel = normalizeLabel(schedule.remainingText);
+  const remainingLabel = normalizeLabel(
+    schedule.remainingText.replace(schedule.deadlineText, ""),
+  );
   if (!remainingLabel || isListTitle(remainingLabel))
     return { kind: "day", scheduleText, isUrgent, isOnlyDay: !remainingLabel };
   return {
@@ -160,7 +163,11 @@ function isNamedListTitle(label, nextLine) {
 function readUnmarkedHeading(lines, index, context) {
   const line = lines[index];
   const label = normalizeLabel(line.text);
-  if (CLEAR_VERBS.has(label.split(" ")[0])) return null;
+  if (CLEAR_VERBS.has(label.split(" ")[0]) || /^plan (?!for )/.test(label))
+    return null;
+  const { isDone, isUrgent } = readMarks(line.text);
+  // A tick may decorate the title on top: "✅ To do".
+  if (isDone && index > 0) return null;
   const heading = classifyHeading(line.text, context);
   if (heading.isOnlyDay) return heading;
   if (line.hasBullet || index === lines.length - 1) return null;
@@ -170,8 +177,7 @@ function readUnmarkedHeading(lines, index, context) {
     line.isBold ||
     precedesList(lines, index) ||
     isUpperCaseHeading(lines, index);
-  const { isDone, isUrgent } = readMarks(line.text);
-  if (isUrgent || (isDone && index > 0)) return null;
+  if (isUrgent) return null;
   if (heading.kind !== "project")
     return index === 0 || startsList || /todo|this week/.test(label)
       ? heading

@@ -11,6 +11,9 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const UNDERLINE = /^[|: ]{0,3}[-=—–─═][-=—–─═|: ]+$/;
 // Word exports its second-level bullet as the letter o.
 const WORD_BULLET = /^(\s*)o\t/;
+const CODE_FENCE = /^```\w*$/;
+// A spreadsheet quotes a cell that contains a line break.
+const QUOTED_CELL = /\t"[^"\t]{1,1000}"(?=\t|$)|^"[^"\t]{1,1000}"(?=\t)/gm;
 const CONTENT_CHARACTER = /[^\s\-=_*~#`|:+.,;•—–─═]/;
 
 const CLOCK = "\\d\\d?[:.]\\d\\d(?::\\d\\d)?(?: ?[AaPp]\\.?[Mm]\\.?)?";
@@ -36,6 +39,13 @@ function splitInlineList(rawText) {
     (part, index) => /^\d+[.)] /.test(part) && parseInt(part, 10) === index + 1,
   );
   return isNumberedInOrder ? parts : [rawText];
+}
+
+function splitLines(text) {
+  return removeInvisibleCharacters(text)
+    .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]/g, " "))
+    .split(LINE_BREAK)
+    .flatMap(splitInlineList);
 }
 
 function measureIndent(rawText) {
@@ -69,11 +79,9 @@ export function readLines(text) {
   const lines = [];
   let followsBlankLine = true;
   let senderLine = null;
-  for (const rawText of removeInvisibleCharacters(text)
-    .split(LINE_BREAK)
-    .flatMap(splitInlineList)) {
+  for (const rawText of splitLines(text)) {
     const line = readLine(rawText);
-    if (CONTENT_CHARACTER.test(line.text)) {
+    if (CONTENT_CHARACTER.test(line.text) && !CODE_FENCE.test(line.text)) {
       lines.push({
         ...line,
         followsBlankLine,

@@ -172,8 +172,10 @@ function readHeaderlessCells(lines, index, context) {
 export function readTables(lines, context) {
   let table = null;
   return lines.flatMap((line, index) => {
-    const newTable = index < lines.length - 1 ? readHeaderRow(line) : null;
-    if (newTable && (!table || line.followsBlankLine)) {
+    const newTable = readHeaderRow(line);
+    const hasDataRow =
+      newTable && lines[index + 1]?.rawText.includes(newTable.delimiter);
+    if (hasDataRow && (!table || line.followsBlankLine)) {
       table = newTable;
       return [];
     }

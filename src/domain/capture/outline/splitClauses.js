@@ -88,12 +88,15 @@ function removeIntentAfterDate(clause, context) {
 /** Splits a sentence where a comma, a connector or, in dictation, a verb starts another task. */
 export function splitClauses(sentence, context) {
   const maskedSentence = maskEnclosedText(sentence);
+  const boundary =
+    context.kind === "voice" ? DICTATED_BOUNDARY : TYPED_BOUNDARY;
+  if (maskedSentence.search(boundary) === -1)
+    return [removeIntentAfterDate(sentence, context)];
+
   const sentenceTraits = describeSentence(maskedSentence);
   const clauses = [];
   let start = 0;
-  for (const { 0: separator, index } of maskedSentence.matchAll(
-    context.kind === "voice" ? DICTATED_BOUNDARY : TYPED_BOUNDARY,
-  )) {
+  for (const { 0: separator, index } of maskedSentence.matchAll(boundary)) {
     const end = index + separator.length;
     const left = describeClause(getClauseEnds(sentence, start, index), context);
     const right = describeClause(getNextClause(sentence, end), context);

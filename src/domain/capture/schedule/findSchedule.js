@@ -4,6 +4,7 @@ import { addDays } from "date-fns/addDays";
 import { joinParts } from "../strings";
 import { calendarDateParsers } from "./calendarDateParsers";
 import { findRecurrence } from "./findRecurrence";
+import { SCHEDULE_HINT } from "./patterns";
 import { readSurroundings } from "./readSurroundings";
 import { getEndIndex, refiners } from "./refiners";
 import { relativeDateParsers } from "./relativeDateParsers";
@@ -63,6 +64,7 @@ function selectPhrases(phrases) {
 }
 
 function parseSchedule(text, context, isKnownSchedule) {
+  if (!SCHEDULE_HINT.test(text)) return null;
   const searchText = text
     .slice(0, MAX_SEARCH_LENGTH)
     .replace(QUOTATION, (quotation) => ` ${"x".repeat(quotation.length - 1)}`);
@@ -90,11 +92,14 @@ function parseSchedule(text, context, isKnownSchedule) {
   const removableSpans = [recurrence, ...phrases].filter(
     (span) => span?.isRemovable,
   );
+  const { deadline, alternativeDeadline, recurrenceRule } = resolveDeadline(
+    { dateResult, timeResult, recurrence, phrase },
+    context.capturedAt,
+  );
   return {
-    ...resolveDeadline(
-      { dateResult, timeResult, recurrence, phrase },
-      context.capturedAt,
-    ),
+    deadline,
+    alternativeDeadline,
+    recurrenceRule,
     phrase,
     deadlineText,
     recurrenceText,

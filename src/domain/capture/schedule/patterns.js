@@ -1,7 +1,10 @@
 import {
+  END_OF_DAY_PHRASES,
   MONTH_SPELLINGS,
   NUMBER_WORDS,
   ORDINAL_WORDS,
+  TODAY_PHRASES,
+  TOMORROW_PHRASES,
   WEEKDAY_SPELLINGS,
 } from "../words/dates";
 import { createAlternation } from "../words/wordList";
@@ -20,6 +23,25 @@ export const ORDINAL = `(?:${DIGIT_ORDINAL}|${WORD_ORDINAL})`;
 export const NUMBER_WORD = createAlternation(NUMBER_WORDS);
 export const DAY_PART = "(?:morning|afternoon|evening|night)";
 export const MERIDIEM = "(?:[ap]m|[ap]\\.m\\.?)";
+
+const HINT_FRAGMENT =
+  "\\d|day|daily|week|wk|month|quarter|year|hour|hr|min|morning|evening|night|noon";
+const HINT_WORD = createAlternation([
+  WEEKDAY,
+  MONTH,
+  WORD_ORDINAL,
+  NUMBER_WORD,
+  ...TODAY_PHRASES,
+  ...TOMORROW_PHRASES,
+  ...END_OF_DAY_PHRASES,
+  "eo[wmqy]|cob",
+]);
+
+/** Matches within every date, time and repeat phrase, so other text skips the parsers. */
+export const SCHEDULE_HINT = new RegExp(
+  `${HINT_FRAGMENT}|\\b${HINT_WORD}\\b`,
+  "i",
+);
 
 export function parseWeekday(text) {
   return WEEKDAY_SPELLINGS.findIndex((spellings) =>

@@ -52,14 +52,9 @@ function hasOtherMeaning(text, result) {
   );
   const words = splitWords(result.text);
   const isOnlyNumbers = !/[a-z]|\d{4}/i.test(result.text);
-  const isTitleOfWork =
-    (previousWord === "watch" || previousWord === "read") &&
-    /^[A-Z][a-z]/.test(result.text) &&
-    (nextWord !== "" || words.length > 2);
   return (
     NON_DATE_WORD_PAIRS.has(`${previousWord} ${words[0]}`) ||
     NON_DATE_WORD_PAIRS.has(`${words.at(-1)} ${nextWord}`) ||
-    isTitleOfWork ||
     (isOnlyNumbers && NUMBER_LABELS.has(previousWord)) ||
     (/\d$/.test(result.text) && UNITS.has(nextWord)) ||
     (/^(?:the )?\d+[a-z]{2}$/i.test(result.text) &&
@@ -187,6 +182,15 @@ function meetsRequirement(requirement, surroundings) {
   }
 }
 
+/** "Watch Friday the 13th", but not "watch Friday". */
+function isTitleOfWork({ text }, { previousWord, nextWord }) {
+  return (
+    /^(?:watch|read)$/.test(previousWord) &&
+    /^[A-Z][a-z]/.test(text) &&
+    (nextWord !== "" || splitWords(text).length > 2)
+  );
+}
+
 /** Drops the results that their context does not mark as deadlines, unless `isKnownSchedule`. */
 function removeNonDeadlines({ text, option }, results) {
   if (option.isKnownSchedule)
@@ -218,7 +222,10 @@ function removeNonDeadlines({ text, option }, results) {
       !/^(?:tomorrow|tonight)/i.test(result.text)
     )
       return false;
-    return meetsRequirement(getRequirement(result), surroundings);
+    return (
+      !isTitleOfWork(result, surroundings) &&
+      meetsRequirement(getRequirement(result), surroundings)
+    );
   });
 }
 

@@ -69,17 +69,22 @@ export const timeParsers = [
     }),
   ),
   createParser(
-    `(?:${RANGE_START})?${CLOCK_12} ?${MERIDIEM}`,
-    ([text], { now }) => {
-      const start = parse(text, now)[0]?.start;
-      return (
-        start && {
-          requires: Requires.NOTHING,
-          ...createExactTime(start.get("hour"), start.get("minute")),
-        }
-      );
-    },
+    `(${HOUR_12})(?:[:.](${MINUTE})(?::00)?)? ?(${MERIDIEM})`,
+    ([, hour, minute = 0, meridiem]) => ({
+      requires: Requires.NOTHING,
+      ...createMeridiemTime(Number(hour), Number(minute), meridiem),
+    }),
   ),
+  // chrono infers the meridiem of a range's start: "11-1pm".
+  createParser(`${RANGE_START}${CLOCK_12} ?${MERIDIEM}`, ([text], { now }) => {
+    const start = parse(text, now)[0]?.start;
+    return (
+      start && {
+        requires: Requires.NOTHING,
+        ...createExactTime(start.get("hour"), start.get("minute")),
+      }
+    );
+  }),
   createParser(
     `(${NUMBER_WORD})(?: (fifteen|thirty|forty five))? (${MERIDIEM})`,
     ([, hourText, minuteText, meridiem]) => {

@@ -3,7 +3,10 @@ import { parseISO } from "date-fns/parseISO";
 
 import { normalizeSearchText } from "../../text";
 import { Zone } from "../../zones";
-import { createFingerprint } from "../duplicates/fingerprint";
+import {
+  createFingerprint,
+  getSourceWordings,
+} from "../duplicates/fingerprint";
 import { capitalize } from "../strings";
 import { WEEKDAY_SPELLINGS } from "../words/dates";
 import { createAlternation } from "../words/wordList";
@@ -43,9 +46,10 @@ export function createZoneHistory(tasks) {
   const sortedTasks = tasks
     .filter((task) => !task.unsorted)
     .sort((a, b) => (a.createdAt ?? 0) - (b.createdAt ?? 0));
-  for (const { fingerprint, sourceFingerprint, zone } of sortedTasks) {
-    if (sourceFingerprint) history.set(sourceFingerprint, zone);
-    if (fingerprint) history.set(fingerprint, zone);
+  for (const task of sortedTasks) {
+    for (const wording of getSourceWordings(task))
+      history.set(wording, task.zone);
+    if (task.fingerprint) history.set(task.fingerprint, task.zone);
   }
   return history;
 }
@@ -74,7 +78,7 @@ export function classifyTask(task, { tasks, capturedAt }) {
     (other) =>
       other.id !== task.id &&
       (other.fingerprint === fingerprint ||
-        other.sourceFingerprint === fingerprint),
+        getSourceWordings(other).includes(fingerprint)),
   );
   const item = {
     title: task.title,

@@ -22,15 +22,20 @@ const GROUP_INDEX_BY_KEYWORD = new Map(
   ).reverse(),
 );
 
+const PHRASE_FIRST_WORDS = new Set(
+  [...GROUP_INDEX_BY_KEYWORD.keys()]
+    .filter((keyword) => keyword.includes(" "))
+    .map((phrase) => phrase.split(" ")[0]),
+);
+
 /** Returns the group index of each keyword in `words`. A phrase hides the keywords inside it. */
 function findGroupIndexes(words) {
   const groupIndexes = [];
   for (let start = 0; start < words.length; start += 1) {
-    for (
-      let length = Math.min(MAX_PHRASE_WORDS, words.length - start);
-      length > 0;
-      length -= 1
-    ) {
+    const maxLength = PHRASE_FIRST_WORDS.has(words[start])
+      ? MAX_PHRASE_WORDS
+      : 1;
+    for (let length = maxLength; length > 0; length -= 1) {
       const groupIndex = GROUP_INDEX_BY_KEYWORD.get(
         words.slice(start, start + length).join(" "),
       );
