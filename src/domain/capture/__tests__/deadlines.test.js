@@ -19,6 +19,7 @@ test.each([
   ["by end of Q1", "2027-03-31"],
   ["in two weeks", "2027-01-25"],
   ["in 5 business days", "2027-01-18"],
+  ["in twenty days", "2027-01-31"],
   ["in 20 minutes", "2027-01-11T09:20"],
   ["by the 20th", "2027-01-20"],
   ["on the fifth", "2027-02-05"],
@@ -117,6 +118,8 @@ test.each([
   ["problem set 2 Feb 20", "Problem set 2", "2027-02-20"],
   ["buy 2 sun hats tomorrow", "Buy 2 sun hats", "2027-01-12"],
   ["send Monday's notes by Thu", "Send Monday's notes", "2027-01-14"],
+  ["dinner at 8", "Dinner", "2027-01-11T20:00"],
+  ["wake up at 6", "Wake up", "2027-01-12T06:00"],
   ["stop by Friday", "Stop by", "2027-01-15"],
 ])("removes only the deadline from %j", (text, title, deadline) => {
   expect(getItems(text)).toMatchObject([{ title, deadline }]);

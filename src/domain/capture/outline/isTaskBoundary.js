@@ -16,6 +16,7 @@ import {
   EVENT_NOUNS,
   FOLLOW_UP_VERBS,
   isVerb,
+  PREPOSITIONAL_VERBS,
   SHOPPING_VERBS,
   TASK_NOUNS,
   TRANSFER_VERBS,
@@ -88,7 +89,7 @@ function isUnmarkedBoundary(left, right) {
     (NOUN_MODIFIERS.has(lastWord) &&
       !FUNCTION_WORDS.has(object) &&
       left.words.at(-2) !== "the") ||
-    (PREPOSITIONS.has(object) && verb !== "reply") ||
+    (PREPOSITIONS.has(object) && !PREPOSITIONAL_VERBS.has(verb)) ||
     DICTATION_VERBS.has(object);
   return (
     (isVerb(left.words[0]) || left.hasDate) &&
@@ -124,7 +125,12 @@ function isListBoundary(left, right, { isEnumeration, isCommandList }) {
  */
 export function isTaskBoundary(left, separator, right, sentence) {
   const isListSeparator = LIST_PUNCTUATION.test(separator);
-  if (isListSeparator && isTaskNoun(left) && isTaskNoun(right)) return true;
+  if (
+    (isListSeparator || /then/i.test(separator)) &&
+    isTaskNoun(left) &&
+    isTaskNoun(right)
+  )
+    return true;
   if (
     !isComplete(left) ||
     right.words.length === 0 ||

@@ -9,6 +9,7 @@ import {
   URGENT_LABELS,
 } from "../words/lists";
 import { isVerb } from "../words/verbs";
+import { startsWithCommand } from "./fillers";
 import { normalizeLabel } from "./readHeading";
 import { readMarks, removeBold, removeBullet } from "./readMarks";
 
@@ -48,6 +49,12 @@ function readHeaderRow(line) {
       name,
       role: getColumnRole(name),
     }));
+    if (
+      columns.some(
+        ({ name }) => startsWithCommand(name) && !/ date$/i.test(name),
+      )
+    )
+      return null;
     const roles = columns.map(({ role }) => role).filter(Boolean);
     const namedCount = columns.filter(({ name }) => name).length;
     const hasTitle = roles.includes("title") || roles.includes("fallbackTitle");

@@ -1,7 +1,8 @@
-import { Chrono } from "chrono-node";
+import { Chrono } from "chrono-node/en";
 import { addDays } from "date-fns/addDays";
 
-import { joinParts } from "../strings";
+import { joinParts, splitWords } from "../strings";
+import { ACTIVITIES_BY_DAY_PART } from "../words/dates";
 import { calendarDateParsers } from "./calendarDateParsers";
 import { findRecurrence } from "./findRecurrence";
 import { SCHEDULE_HINT } from "./patterns";
@@ -63,6 +64,17 @@ function selectPhrases(phrases) {
   ].filter(Boolean);
 }
 
+/** Returns "evening" for "dinner at 8", so that the phrase resolves alike without its title. */
+function inferDayPart(text, timeResult) {
+  if (!timeResult || timeResult.start.isCertain("meridiem")) return null;
+  const paddedWords = ` ${splitWords(text.replace(timeResult.text, "")).join(" ")} `;
+  return Object.keys(ACTIVITIES_BY_DAY_PART).find((dayPart) =>
+    ACTIVITIES_BY_DAY_PART[dayPart].some((activity) =>
+      paddedWords.includes(` ${activity} `),
+    ),
+  );
+}
+
 function parseSchedule(text, context, isKnownSchedule) {
   if (!SCHEDULE_HINT.test(text)) return null;
   const searchText = text
@@ -83,7 +95,10 @@ function parseSchedule(text, context, isKnownSchedule) {
   const dateResult = results.find(({ start }) => start.isCertain("day"));
   const timeResult = results.find(({ start }) => start.isCertain("hour"));
   const deadlineText = joinParts(
-    results.map((result) => result.text),
+    [
+      ...results.map((result) => result.text),
+      inferDayPart(searchText, timeResult),
+    ],
     " ",
   );
   const recurrenceText =

@@ -1,8 +1,11 @@
+import { parseDate } from "chrono-node/en";
+
 import {
   END_OF_DAY_PHRASES,
   MONTH_SPELLINGS,
   NUMBER_WORDS,
   ORDINAL_WORDS,
+  ROUND_NUMBERS,
   TODAY_PHRASES,
   TOMORROW_PHRASES,
   WEEKDAY_SPELLINGS,
@@ -21,6 +24,8 @@ export const WORD_ORDINAL = createAlternation(
 );
 export const ORDINAL = `(?:${DIGIT_ORDINAL}|${WORD_ORDINAL})`;
 export const NUMBER_WORD = createAlternation(NUMBER_WORDS);
+const ROUND_NUMBER = createAlternation(Object.keys(ROUND_NUMBERS));
+export const COUNT = `(?:\\d{1,3}|a couple of|an?|${NUMBER_WORD}|${ROUND_NUMBER})`;
 export const DAY_PART = "(?:morning|afternoon|evening|night)";
 export const MERIDIEM = "(?:[ap]m|[ap]\\.m\\.?)";
 
@@ -60,4 +65,13 @@ export function parseNumber(text) {
   if (/^\d/.test(text)) return parseInt(text, 10);
   const word = text.toLowerCase().replace("-", " ");
   return Math.max(NUMBER_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word)) + 1;
+}
+
+/** Returns `date` plus a duration such as "3 days", "twenty minutes" or "half an hour". */
+export function addDuration(date, duration) {
+  const words = duration.toLowerCase().replace("wk", "week").split(" ");
+  return parseDate(
+    `in ${words.map((word) => ROUND_NUMBERS[word] ?? word).join(" ")}`,
+    date,
+  );
 }

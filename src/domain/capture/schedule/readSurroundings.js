@@ -25,7 +25,7 @@ export function readSurroundings(text, start, end) {
     : PREPOSITION.exec(before);
   const previousWord = PREVIOUS_WORD.exec(before)?.[1].toLowerCase() ?? "";
   const [, nextWord = "", secondNextWord] = NEXT_WORDS.exec(after) ?? [];
-  const isPossessive = /^['’]s\b/.test(after);
+  const isPossessive = /^['’ ]s(?: |$)/.test(after);
   const isBeforeCommand =
     CLEAR_VERBS.has(nextWord) &&
     secondNextWord !== undefined &&

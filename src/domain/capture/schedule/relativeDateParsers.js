@@ -1,4 +1,3 @@
-import { parseDate } from "chrono-node";
 import { addBusinessDays } from "date-fns/addBusinessDays";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
@@ -21,6 +20,8 @@ import {
 import { createAlternation } from "../words/wordList";
 import { createParser, Requires } from "./createParser";
 import {
+  addDuration,
+  COUNT,
   MONTH,
   NUMBER_WORD,
   parseMonthIndex,
@@ -33,7 +34,6 @@ const FRIDAY = 5;
 const SATURDAY = 6;
 const TOMORROW = createAlternation(TOMORROW_PHRASES);
 const END_OF = "(?:the )?(?:end[ -]of|last day of)[ -](?:the |this )?";
-const COUNT = `(?:\\d{1,3}|a couple of|an?|${NUMBER_WORD})`;
 const DAY_SPAN = `${COUNT} (?:day|week|wk|month)s?`;
 const VAGUE_PREFIX = "(?:later |sometime |some time |early )?";
 
@@ -59,10 +59,6 @@ function getNextMonthEnd(now, monthIndex) {
   return lastDayOfMonth(
     addMonths(now, (monthIndex - now.getMonth() + 12) % 12),
   );
-}
-
-function addSpan(date, span) {
-  return parseDate(`in ${span.replace(/wk/i, "week")}`, date);
 }
 
 /** Rows of `[source, requires, getDate(options, match)]`. */
@@ -92,10 +88,10 @@ const RELATIVE_PHRASES = [
       getWeekdayOfNextWeek(options, parseWeekday(match[1] ?? match[2])),
   ],
   [
-    `a week (?:from|on) (${WEEKDAY})`,
+    `a week (?:from|on) (${WEEKDAY})|(${WEEKDAY}) week$`,
     Requires.NOTHING,
-    ({ now }, [, name]) =>
-      addWeeks(getWeekdayOnOrAfter(now, parseWeekday(name)), 1),
+    ({ now }, match) =>
+      addWeeks(getWeekdayOnOrAfter(now, parseWeekday(match[1] ?? match[2])), 1),
   ],
   [`a week from ${TOMORROW}`, Requires.NOTHING, ({ now }) => addDays(now, 8)],
   [
@@ -151,12 +147,12 @@ const RELATIVE_PHRASES = [
   [
     `${VAGUE_PREFIX}ne?xt (week|wk|month)`,
     Requires.CLAUSE_END,
-    ({ now }, [, unit]) => addSpan(now, `1 ${unit}`),
+    ({ now }, [, unit]) => addDuration(now, `1 ${unit}`),
   ],
   [
     `(?:in|within) (${DAY_SPAN})(?:['’]?s? time)?`,
     Requires.CLAUSE_END,
-    ({ now }, [, span]) => addSpan(now, span),
+    ({ now }, [, span]) => addDuration(now, span),
   ],
   [
     `(?:in|within) (\\d\\d?|${NUMBER_WORD}) (?:business|working) days?`,
@@ -166,7 +162,7 @@ const RELATIVE_PHRASES = [
   [
     `(${DAY_SPAN}) from (?:now|today)`,
     Requires.NOTHING,
-    ({ now }, [, span]) => addSpan(now, span),
+    ({ now }, [, span]) => addDuration(now, span),
   ],
 ];
 

@@ -1,6 +1,6 @@
 import { trimSeparators } from "../strings";
 import { TIME_ZONES } from "../words/dates";
-import { isVerb, TASK_NOUNS } from "../words/verbs";
+import { isVerb, PLANNING_VERBS, TASK_NOUNS } from "../words/verbs";
 import { KEEP_IN_TITLE } from "./createParser";
 
 const PLACEHOLDER = "\u0001";
@@ -67,7 +67,7 @@ export function isPartOfTitle(result, surroundings) {
     result.tags().has(KEEP_IN_TITLE) ||
     isPossessive ||
     modifiesNoun(result, surroundings) ||
-    (isDirectObject && /^(?:plan|schedule|organi[sz]e)$/.test(previousWord)) ||
+    (isDirectObject && PLANNING_VERBS.has(previousWord)) ||
     preposition === "until" ||
     (result.start.isCertain("hour") && TIME_ZONES.has(nextWord))
   );

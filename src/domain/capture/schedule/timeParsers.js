@@ -1,9 +1,16 @@
-import { Meridiem, parse } from "chrono-node";
+import { Meridiem, parse } from "chrono-node/en";
 
 import { splitWords } from "../strings";
 import { AMOUNT_VERBS } from "../words/dates";
 import { createParser, Requires } from "./createParser";
-import { DAY_PART, MERIDIEM, NUMBER_WORD, parseNumber } from "./patterns";
+import {
+  addDuration,
+  COUNT,
+  DAY_PART,
+  MERIDIEM,
+  NUMBER_WORD,
+  parseNumber,
+} from "./patterns";
 
 const HOUR_12 = "(?:1[0-2]|0?[1-9])";
 const HOUR_24 = "(?:2[0-3]|[01]?\\d)";
@@ -127,7 +134,7 @@ export const timeParsers = [
       ...readSpokenTime(hour, minute),
     }),
   ),
-  createParser("(?:12 )?noon|midday", () => ({
+  createParser("(?:12 )?noon|mid-?day", () => ({
     requires: Requires.PREPOSITION,
     ...createExactTime(12, 0),
   })),
@@ -142,9 +149,9 @@ export const timeParsers = [
   ),
   // After a distance, the duration is a goal: "run 5k in 30 minutes".
   createParser(
-    `(?<!(?:\\d ?km?|miles?|marathon|laps) )(?:in|within) (?:\\d{1,3}|half an|an|${NUMBER_WORD}) (?:hour|hr|minute|min)s?`,
-    ([text], { now }) => {
-      const date = parse(text, now)[0]?.date();
+    `(?<!(?:\\d ?km?|miles?|marathon|laps) )(?:in|within) ((?:${COUNT}|half an) (?:hour|hr|minute|min)s?)`,
+    ([, duration], { now }) => {
+      const date = addDuration(now, duration);
       return (
         date && {
           requires: Requires.CLAUSE_END,

@@ -34,7 +34,7 @@ export const TODAY_PHRASES = parseList(`
   today, 2day, tdy, later today, tonight, tonite, this morning, this afternoon, this evening`);
 
 export const TOMORROW_PHRASES = parseList(`
-  tomorrow, tomorow, tommorow, tommorrow, tomoz, tmrw, tmrow, tmr, tmw, 2moro, 2morrow`);
+  tomorrow, tomorow, tommorow, tommorrow, tomoz, tmrw, tmrow, tmr, tmw, 2moro, 2morrow, tomo`);
 
 export const END_OF_DAY_PHRASES = parseList(`
   eod, eob, end of day, end of the day, end of today, close of business, close of play, end of business`);
@@ -66,7 +66,7 @@ export const NON_DATE_WORD_PAIRS = parseSet(`
   usa today, psychology today, today show, tonight show, for sat, take sat, practice sat,
   in sun, full sun, more sun, get sun, get wed, this 1st, it 1st, come 1st, finish 1st,
   finish 2nd, finish 3rd, look at, looking at, aim at, priced at, cap at, capped at, text mon,
-  call mon, email mon`);
+  call mon, email mon, call tomo, text tomo, email tomo, ask tomo, with tomo`);
 
 /** A number after one of these is an identifier or a score: "chapter 3/4". */
 export const NUMBER_LABELS = parseSet(`
@@ -101,3 +101,20 @@ export const CLAUSE_CONNECTORS = parseSet(`
 export const TIME_ZONES = parseSet(
   `utc, gmt, bst, cet, cest, et, est, edt, ct, cst, cdt, mst, mdt, pt, pst, pdt, ist, jst, aest`,
 );
+
+/** Spoken counts above NUMBER_WORDS. */
+export const ROUND_NUMBERS = {
+  fourteen: 14,
+  fifteen: 15,
+  twenty: 20,
+  thirty: 30,
+  forty: 40,
+  sixty: 60,
+  ninety: 90,
+};
+
+/** Activities that imply the part of the day for an hour without "am" or "pm". */
+export const ACTIVITIES_BY_DAY_PART = {
+  morning: parseList(`wake, get up, alarm, breakfast, school run, morning`),
+  evening: parseList(`dinner, supper, drinks, bed, bedtime, concert, evening`),
+};

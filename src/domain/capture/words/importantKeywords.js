@@ -8,12 +8,14 @@ export const EMERGENCY = `
   lost wallet, lost passport, chest pain, urgent care, emergency room, sev1, p0, crash, crashing`;
 
 export const MONEY = `
-  pay, payment, bill, billing, tax, irs, hmrc, vat, w2, 1099, rent, mortgage, loan, debt, invoice,
-  budget, bank, banking, insurance, payroll, salary, pension, retirement, 401k, ira, roth, hsa, fsa,
-  isa, savings, save for, invest, investment, investing, stocks, finance, financial, refinance, money,
-  credit card, credit report, credit score, debit, overdraft, deposit, accountant, accounting, cpa,
-  bookkeeping, quickbooks, reconcile, cash flow, tuition, fafsa, fee, fund, funding, paycheck, claim,
-  benefits, amex, cheque, wire transfer, utilities, emergency fund, parking ticket, parking fine, taxes`;
+  pay, payment, bill, billing, tax, irs, hmrc, vat, w2, 1099, rent, mortgage, loan, debt,
+  invoice, budget, bank, banking, insurance, payroll, salary, pension, retirement, 401k, ira,
+  roth, hsa, fsa, isa, savings, save for, invest, investment, investing, stocks, finance,
+  financial, refinance, money, credit card, credit report, credit score, debit, overdraft,
+  deposit, accountant, accounting, cpa, bookkeeping, quickbooks, reconcile, cash flow, tuition,
+  fafsa, fee, fund, funding, paycheck, claim, benefits, amex, cheque, wire transfer, utilities,
+  emergency fund, parking ticket, parking fine, taxes, spending, income, wages, pension plan,
+  index fund, accounts payable, net worth, bankruptcy`;
 
 export const HEALTH = `
   doctor, dr, gp, dentist, dental, orthodontist, optician, optometrist, dermatologist, derm,
@@ -27,7 +29,10 @@ export const HEALTH = `
   weights, lose weight, strength training, meditate, meditation, mindfulness, sleep, diet,
   meal prep, meal plan, quit smoking, take vitamin, get fit, in shape, eat more, eat less,
   eat better, more water, drink water, go to bed, nutrition, midwife, osteopath, nurse, rehab,
-  radiology, specialist, referral, half marathon, test results`;
+  radiology, specialist, referral, half marathon, test results, surgeon, physician,
+  psychologist, oncologist, neurologist, dietitian, screening, biopsy, skin check, mole,
+  cholesterol, symptom, pain, injury, tooth, root canal, allergy, prenatal, wellbeing, wellness,
+  burnout, pushup, push up`;
 
 export const LEGAL = `
   lawyer, attorney, solicitor, legal, court, jury, contract, lease, landlord, passport, visa, license,
@@ -36,24 +41,28 @@ export const LEGAL = `
   birth certificate, social security, vote, voter, ballot, appeal, dispute, agreement, inspection`;
 
 export const STUDY = `
-  study, studying, learn, learning, exam, midterm, finals, quiz, homework, hw, assignment, coursework,
-  essay, thesis, dissertation, lecture, course, revision, revise, problem set, pset, worksheet, lab,
-  flashcard, vocab, scholarship, certification, tutorial, tutor, tutoring, professor, seminar,
-  literature review, term paper, memorize, math, maths, algebra, calculus, calc, geometry, statistics,
-  stats, physics, chemistry, chem, biology, bio, anatomy, psychology, psych, sociology, economics,
-  econ, geography, philosophy, science, duolingo, college, university, uni`;
+  study, studying, learn, learning, exam, midterm, finals, quiz, homework, hw, assignment,
+  coursework, essay, thesis, dissertation, lecture, course, revision, revise, problem set, pset,
+  worksheet, lab, flashcard, vocab, scholarship, certification, tutorial, tutor, tutoring,
+  professor, seminar, literature review, term paper, memorize, math, maths, algebra, calculus,
+  calc, geometry, statistics, stats, physics, chemistry, chem, biology, bio, anatomy,
+  psychology, psych, sociology, economics, econ, geography, philosophy, science, duolingo,
+  college, university, uni, masters, phd, mba, degree, grad school, gre, gmat, lsat, mcat, gcse,
+  ielts, toefl, past paper, semester, advisor`;
 
 export const DELIVERABLE = `
   submit, deadline, client, customer, investor, stakeholder, proposal, pitch, presentation,
   slides, slide deck, powerpoint, ppt, report, deliverable, launch, release, deploy, demo,
   prototype, mvp, spec, grant, manuscript, board meeting, board deck, bug, milestone, forecast,
-  analysis, fundraising, rfp, security, vulnerability, incident, escalation, capstone`;
+  analysis, fundraising, rfp, security, vulnerability, incident, escalation, capstone,
+  the board, findings, keynote, tender, bid, white paper, case study, pull request, sprint, qbr`;
 
 export const GROWTH = `
   strategy, strategic, roadmap, goal, okr, vision, long term, business plan, career, resume, cv,
   cover letter, interview, job, apply, application, portfolio, promotion, a raise, mentor,
   mentoring, networking, hire, hiring, recruit, performance review, appraisal, 1 1, one on one,
-  training, habit, improve, skill, leadership, side project`;
+  training, habit, improve, skill, leadership, side project, linkedin profile, internship,
+  negotiate, partnership, startup, long range, five year, succession`;
 
 export const RELATIONSHIP = `
   anniversary, wedding, funeral, birthday, bday, date night, quality time, time with, reconnect,
@@ -66,12 +75,15 @@ export const RELATIVE = `
   children, aunt, uncle, cousin, niece, nephew, family, friend, girlfriend, boyfriend`;
 
 export const FOCUSED_WORK = `
-  write, writing, rewrite, draft, outline, edit, editing, proofread, plan, planning, prepare, prep,
-  design, redesign, build, develop, development, implement, refactor, debug, migrate, migration,
-  research, analyze, analyse, brainstorm, review, finalize, finalise, publish, project, paper, article,
-  blog, newsletter, website, landing page, campaign, marketing, sales, pricing, revenue, business,
-  product, feature, code, api, database, documentation, onboarding, workshop, conference, speech,
-  script, novel, requirement, objective, assessment, evaluation, eval, metrics, data, work on, ship`;
+  write, writing, rewrite, draft, outline, edit, editing, proofread, plan, planning, prepare,
+  prep, design, redesign, build, develop, development, implement, refactor, debug, migrate,
+  migration, research, analyze, analyse, brainstorm, review, finalize, finalise, publish,
+  project, paper, article, blog, newsletter, website, landing page, campaign, marketing, sales,
+  pricing, revenue, business, product, feature, code, api, database, documentation, onboarding,
+  workshop, conference, speech, script, novel, requirement, objective, assessment, evaluation,
+  eval, metrics, data, work on, ship, architecture, content, automate, optimize, optimise,
+  process, policy, playbook, experiment, investigate, evaluate, define, dashboard, prospect,
+  lead, outreach, seo, brand, compose, translate`;
 
 export const LEARNING = `
   read, reading, practice, practise, rehearse, lesson, class, school, teacher, student, test,

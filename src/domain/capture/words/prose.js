@@ -17,7 +17,8 @@ export const DISCOURSE_MARKERS = parseList(`
   hi, ugh, wait, first, firstly, first of all, second, secondly, third, next, now, maybe,
   probably, just, please, pls, let's see, let me see, let me think, you know, i mean, i think,
   i guess, what else, one more thing, another thing, last thing, by the way, btw, at some point,
-  thirdly, i was thinking, i know, i suppose, honestly, oh yeah`);
+  thirdly, i was thinking, i know, i suppose, honestly, oh yeah, i almost forgot, almost forgot,
+  before i forget, that reminds me`);
 
 /** Phrases that close a dictation. */
 export const CLOSING_PHRASES = parseList(`
@@ -48,7 +49,8 @@ export const MODAL_PHRASES = parseList(
 
 /** Phrases that introduce a task only before a verb. */
 export const REQUEST_PHRASES = parseList(
-  `can you, could you, would you, can u, should, must, let's, i'll, to`,
+  `
+  can you, could you, would you, can u, should, must, let's, i'll`,
 );
 
 /** Words that refer to the previous task, which the phrase therefore continues. */
@@ -66,7 +68,7 @@ export const FUNCTION_WORDS = parseSet(`
   to, the, a, an, my, our, his, her, their, your, this, that, some, and, or, of, for, with,
   about, on, in, at, by, from, re, if, when, how, i, we, you, he, she, they, can, will, should,
   must, not, don't, please, is, are, was, before, after, until, ve, no, maybe, ideally,
-  especially`);
+  especially, go`);
 
 /** A word that can be a noun is one after these: "library book", "conference call". */
 export const NOUN_MODIFIERS = parseSet(`

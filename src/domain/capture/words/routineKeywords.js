@@ -9,17 +9,19 @@ export const TIME_SINK = `
   faff, daydream, surf the internet, channel surfing, random article, sports score, check score,
   check likes, reality show, by color, by colour, desktop wallpaper, phone wallpaper,
   desktop icon, app icon, home screen, phone app, comment section, clickbait, pointless,
-  unboxing`;
+  unboxing, mess around, play around, goof off, for fun, flip through, swipe, bookmark,
+  zone out, eye candy`;
 
 export const MEDIA_PLATFORM = `
   netflix, hulu, hbo, disney plus, youtube, tiktok, instagram, insta, facebook, fb, twitter,
-  reddit, pinterest, snapchat, twitch, discord, social media, socials, spotify`;
+  reddit, pinterest, snapchat, twitch, discord, social media, socials, spotify, tinder,
+  hacker news, wikipedia, tumblr, 9gag`;
 
 export const ENTERTAINMENT = `
   watch, watching, play, playing, tv, television, reels, news, movie, film, episode, series,
   anime, sitcom, game, gaming, xbox, playstation, ps4, ps5, nintendo, fortnite, minecraft,
   wordle, solitaire, playlist, comics, manga, call of duty, read news, read the news,
-  read comments, tv show, highlights`;
+  read comments, tv show, highlights, magazine, tabloid, trailer, forum, stream, nap`;
 
 export const ERRAND = `
   buy, purchase, order, reorder, restock, pick up, pickup, drop off, dropoff, collect, return,
@@ -46,7 +48,7 @@ export const ROUTINE_PHRASE = `
   status update, meeting room, conference room, survey, poll, questionnaire, rsvp, office party,
   birthday card, birthday cake, birthday candle, potluck, secret santa, sales call, cold call,
   meeting notes, meeting minutes, gym bag, gym clothes, gym kit, forward, fwd, unsubscribe,
-  membership, subscription`;
+  membership, subscription, parking permit`;
 
 export const REQUEST = `
   reply, respond, answer, get back to, call back, favor, favour, asked, wants, coworker,

@@ -2,9 +2,13 @@ import { parseList, parseSet } from "./wordList";
 
 /** Verbs that start a new task in dictation even with no connector before them. */
 export const DICTATION_VERBS = parseSet(`
-  buy, pay, call, email, text, send, book, renew, pick, clean, finish, schedule, reschedule, cancel,
-  submit, write, fix, wash, order, reply, prepare, take, get, return, feed, mow, walk, water, learn,
-  tidy, organize, organise, update, review, make, read, print, file, vacuum`);
+  buy, pay, call, email, text, send, book, renew, pick, clean, finish, schedule, reschedule,
+  cancel, submit, write, fix, wash, order, reply, prepare, take, get, return, feed, mow, walk,
+  water, learn, tidy, organize, organise, update, review, make, read, print, file, vacuum, go,
+  cook, study, drop`);
+
+/** Dictation verbs that take a preposition. The others are nouns before one: "call with Sam". */
+export const PREPOSITIONAL_VERBS = parseSet(`reply, go, study, prepare, write`);
 
 /** Words that are verbs when they start a phrase. */
 export const CLEAR_VERBS = parseSet(`
@@ -69,6 +73,11 @@ export const SHOPPING_VERBS = parseSet(
 /** Verbs that need an object before "to" or a particle. */
 export const TRANSFER_VERBS = parseSet(
   `send, email, give, submit, return, bring, take, add, put, upload, hand, turn, post, mail, forward, drop`,
+);
+
+/** Verbs whose object can be a day: "plan Saturday". */
+export const PLANNING_VERBS = parseSet(
+  `plan, schedule, reschedule, organize, organise, book, cancel, confirm`,
 );
 
 /** Nouns that are a whole task. */
