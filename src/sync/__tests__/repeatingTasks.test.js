@@ -99,6 +99,20 @@ describe.each(["A", "B"])("when device %s syncs first", (firstDeviceName) => {
     expectOpenTasksOnBothDevices([NEXT_OCCURRENCE]);
   });
 
+  test("a step ticked offline is still ticked when a removed occurrence is revived", async () => {
+    await setDoneAndSync(true);
+    const [step] = getStoredTask(deviceA, nextId).steps;
+    await setStepDone(deviceA, step.id, true);
+    await setTaskDone(deviceB, taskId, false);
+    await syncBothDevices();
+
+    await setDoneAndSync(true);
+
+    expectOpenTasksOnBothDevices([
+      { steps: [{ isDone: true }, { isDone: false }] },
+    ]);
+  });
+
   test("reopening on one device keeps an occurrence that the other has edited", async () => {
     await setDoneAndSync(true);
     await updateTask(deviceA, nextId, { note: "Buy fertiliser" });
