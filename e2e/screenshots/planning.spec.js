@@ -84,6 +84,7 @@ test("Search @main", async ({ page }) => {
   await loadSampleAccount(page);
   await seedTasks(page, DEFERRED_TASKS);
   await typeSearchQuery(page, "plan");
+  await page.getByTestId("search-result").first().waitFor();
   await saveScreenshots(page, "search");
 });
 
@@ -93,6 +94,7 @@ test("Search states", async ({ page }) => {
   await loadSampleAccount(page);
   await seedTasks(page, [OVERFULL_TASK]);
   await typeSearchQuery(page, "discount quotes");
+  await page.getByTestId("search-result").first().waitFor();
   await saveScreenshots(page, "search-overfull");
   await typeSearchQuery(page, [...Array(60).keys()].join(" "));
   await saveScreenshots(page, "search-too-long");
@@ -100,7 +102,14 @@ test("Search states", async ({ page }) => {
     globalThis.quadrille.app.stores.premium.setState({ premiumEnabled: true }),
   );
   await typeSearchQuery(page, "xylophone");
+  await page.getByText("No matches").waitFor();
   await saveScreenshots(page, "search-no-results-locked");
+  await page.evaluate(() => {
+    globalThis.quadrille.app.database.read = () =>
+      Promise.reject(new Error("disk I/O error"));
+  });
+  await typeSearchQuery(page, "plan");
+  await saveScreenshots(page, "search-error");
 });
 
 test("Later @main", async ({ page }) => {

@@ -9,6 +9,7 @@ import {
 } from "../../domain/recurrence/rule";
 import { getFirstDeadline } from "../../domain/recurrence/schedule";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { PillButton } from "../common/PillButton";
@@ -43,6 +44,7 @@ function createDraft({ recurrenceRule, deadline }, today) {
 export function RecurrenceSheet({ task, onChange, onClose }) {
   const styles = useStyles();
   const { today, locale } = useCalendar();
+  const { isCompact } = useLayout();
   const [draft, setDraft] = useState(() => createDraft(task, today));
   const { frequency } = draft;
   const day = draft[frequency];
@@ -87,7 +89,7 @@ export function RecurrenceSheet({ task, onChange, onClose }) {
             aria-checked={value === frequency}
             isSelected={value === frequency}
             onPress={() => setDraft({ ...draft, frequency: value })}
-            style={styles.frequency}
+            style={[styles.frequency, isCompact && styles.compactFrequency]}
           />
         ))}
       </View>

@@ -52,6 +52,8 @@ export function SearchResults({ words }) {
   if (!data) return <Spinner />;
   return (
     <TaskSectionList
+      // A new query starts at the top of its results.
+      key={data.words.join(" ")}
       sections={buildSections(data, calendar)}
       renderItem={({ item, section }) => (
         <SearchResultCard
