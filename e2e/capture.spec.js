@@ -146,7 +146,7 @@ for (const [name, text, message] of [
   ["blank", "  \n", "Type, say or scan something first."],
   ["unparseable", "- \n---\n...", "Couldn’t find a task"],
   ["too long", "word ".repeat(4001), "A capture can hold 20,000 characters."],
-  ["over 500 items", "buy milk\n".repeat(501), "A capture can hold 500 tasks."],
+  ["over 500 items", "buy milk; ".repeat(501), "A capture can hold 500 tasks."],
 ]) {
   test(`text that is ${name} gets a message and stays`, async ({ page }) => {
     await sortText(page, text);

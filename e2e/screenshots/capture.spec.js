@@ -65,7 +65,7 @@ test("Capture and Review @main", async ({ page }) => {
 });
 
 test("text capture states", async ({ page, context }) => {
-  await sortText(page, "Buy milk and bread\n".repeat(1100));
+  await sortText(page, "Buy milk and bread; ".repeat(1100));
   await saveScreenshots(page, "capture-over-limit");
   await typeDraft(page, "buy milk\nwash the car");
   await tapButton(page, "Add unsorted");

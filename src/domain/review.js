@@ -6,6 +6,8 @@ import { ZONES, ZONE_LABELS } from "./zones";
  * An edit holds changed item fields, `isExcluded` for an unchecked item, or `isAddedAnyway`.
  */
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const isWin = (item) => item.action === "addWin" || item.action === "complete";
 
 export function createsTask(item) {
@@ -40,7 +42,9 @@ export function summarizeItems(items) {
   ];
   return parts
     .filter(([count]) => count > 0)
-    .map(([count, noun]) => formatCount(count, noun))
+    .map(([count, noun]) =>
+      formatCount(count, noun).replace(" ", NO_BREAK_SPACE),
+    )
     .join(", ");
 }
 
@@ -97,7 +101,7 @@ function createProjectSections(items) {
   ];
 }
 
-/** Returns the list rows: urgent items, questions, projects, updates, wins and duplicates. */
+/** Returns the list rows: urgent items, questions, the Later offer, projects, updates, wins and duplicates. */
 export function buildReviewRows(items, questions, areDuplicatesShown) {
   const urgentItems = items.filter(
     (item) =>
@@ -113,6 +117,7 @@ export function buildReviewRows(items, questions, areDuplicatesShown) {
       key: question.id,
       question,
     })),
+    { type: "laterOffer", key: "laterOffer" },
     ...createProjectSections(selectOtherItems("add")),
     ...createSection("updates", "Updates", selectOtherItems("update")),
     ...createSection("wins", "Wins", items.filter(isWin)),

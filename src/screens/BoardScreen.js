@@ -13,6 +13,7 @@ import { ZoneTiles } from "../components/board/ZoneTiles";
 import { OfflineBanner } from "../components/common/OfflineBanner";
 import { Screen } from "../components/common/Screen";
 import { CoverageCard } from "../components/filter/CoverageCard";
+import { EmptyFilter } from "../components/filter/EmptyFilter";
 import { WrapUpInvitation } from "../components/wrapUp/WrapUpInvitation";
 import { groupTasksByZone } from "../domain/board";
 import { mapZones } from "../domain/zones";
@@ -84,11 +85,15 @@ export function BoardScreen({ navigation }) {
         <EmptyBoard refreshControl={refreshControl} />
       ) : (
         <>
-          <ZonePager
-            selectedZone={selectedZone}
-            onSelect={handleSelectZone}
-            renderPage={renderPage}
-          />
+          {tasks.length === 0 ? (
+            <EmptyFilter />
+          ) : (
+            <ZonePager
+              selectedZone={selectedZone}
+              onSelect={handleSelectZone}
+              renderPage={renderPage}
+            />
+          )}
           <CaptureBar />
         </>
       )}

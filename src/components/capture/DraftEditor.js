@@ -88,7 +88,7 @@ export function DraftEditor({ onSort, onOpenCapture }) {
         </>
       )}
       {!isListening && (
-        <ButtonRow>
+        <ButtonRow isEven>
           {!hasPhotos && (
             <Button
               variant="secondary"

@@ -10,8 +10,10 @@ import { TextInput } from "../common/TextInput";
 import { useStyles } from "./DraftInput.styles";
 
 const DOT_SPACING = 28;
-const PLACEHOLDER =
-  "Type or paste everything on your mind.\n\ntax filing due Friday\n* call the landlord\n[x] book the venue";
+const TEXT_PLACEHOLDER =
+  "Type or paste everything on your mind, like “tax filing due Friday”. Put a * on what’s urgent.";
+const PHOTO_PLACEHOLDER =
+  "Add anything that isn’t on the page, or just tap Sort.";
 
 function DottedPaper() {
   const styles = useStyles();
@@ -39,7 +41,9 @@ function DottedPaper() {
 export function DraftInput({ ref, isReadOnly, onEdit, children }) {
   const styles = useStyles();
   const app = useApp();
-  const text = useAppStore("capture", (state) => state.draft.text);
+  const { text, photoIds } = useAppStore("capture", (state) => state.draft);
+  const placeholder =
+    photoIds.length > 0 ? PHOTO_PLACEHOLDER : TEXT_PLACEHOLDER;
 
   function handleChangeText(value) {
     updateDraft(app, { text: value });
@@ -53,7 +57,7 @@ export function DraftInput({ ref, isReadOnly, onEdit, children }) {
         ref={ref}
         multiline
         label="Brain dump"
-        placeholder={isReadOnly ? "" : PLACEHOLDER}
+        placeholder={isReadOnly ? "Your words will appear here." : placeholder}
         readOnly={isReadOnly}
         value={text}
         onChangeText={handleChangeText}

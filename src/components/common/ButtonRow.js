@@ -2,15 +2,18 @@ import { Children } from "react";
 import { View } from "react-native";
 import { useStyles } from "./ButtonRow.styles";
 
-/** Lays buttons out side by side, and stacks them when their labels do not fit. */
-export function ButtonRow({ children }) {
+/** Lays buttons out side by side, and stacks them when their labels do not fit, unless `isEven` makes them equal. */
+export function ButtonRow({ isEven = false, children }) {
   const styles = useStyles();
   const buttons = Children.toArray(children);
   const minWidth = `${Math.floor(80 / buttons.length)}%`;
   return (
     <View style={styles.row}>
       {buttons.map((button) => (
-        <View key={button.key} style={[styles.cell, { minWidth }]}>
+        <View
+          key={button.key}
+          style={[styles.cell, isEven && styles.evenCell, { minWidth }]}
+        >
           {button}
         </View>
       ))}

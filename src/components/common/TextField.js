@@ -48,7 +48,9 @@ export function TextField({
         }}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline &&
+            !inputProps.submitBehavior &&
+            styles.paragraph,
           isFocused && styles.focused,
           error && styles.invalid,
           style,

@@ -12,7 +12,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  multiline: { minHeight: 96 },
+  paragraph: { minHeight: 96 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
 }));

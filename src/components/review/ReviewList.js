@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { FlatList, View } from "react-native";
+import { suggestDeferral } from "../../domain/deferral";
 import { buildReviewRows } from "../../domain/review";
 import { previewTags } from "../../domain/tags";
+import { useCalendar } from "../../hooks/useCalendar";
 import { useTags } from "../../hooks/useTags";
 import { EmptyState } from "../common/EmptyState";
 import { SectionLabel } from "../common/Headers";
@@ -12,12 +14,30 @@ import { ReviewItemCard } from "./ReviewItemCard";
 import { ReviewItemSheet } from "./ReviewItemSheet";
 import { useStyles } from "./ReviewList.styles";
 
+function AllDuplicatesMessage() {
+  return (
+    <EmptyState
+      icon="check"
+      tone="success"
+      title="You already have all of this"
+      message="Every line matches a task in Quadrille, so nothing will be doubled."
+    />
+  );
+}
+
 export function ReviewList({ items, questions, onAnswer, onEditItems }) {
   const styles = useStyles();
+  const calendar = useCalendar();
   const [areDuplicatesShown, setAreDuplicatesShown] = useState(false);
   const [editedItemId, setEditedItemId] = useState(null);
 
   const editedItem = items.find((item) => item.id === editedItemId);
+  const distantItems = items.filter(
+    (item) =>
+      item.action === "add" &&
+      !item.isExcluded &&
+      suggestDeferral(item.deadline, calendar),
+  );
   const tagNames = items.flatMap((item) => item.tagNames);
   const tags = previewTags(useTags(), tagNames);
   const areAllDuplicates =
@@ -45,6 +65,12 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
             question={question}
             onAnswer={(index) => onAnswer(question.id, index)}
           />
+        );
+      case "laterOffer":
+        return (
+          distantItems.length > 0 && (
+            <LaterOffer items={distantItems} onEditItems={onEditItems} />
+          )
         );
       case "duplicateToggle":
         return (
@@ -75,23 +101,15 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
     }
   }
 
-  const header = areAllDuplicates ? (
-    <EmptyState
-      icon="check"
-      tone="success"
-      title="You already have all of this"
-      message="Every line matches a task in Quadrille, so nothing will be doubled."
-    />
-  ) : (
-    <LaterOffer items={items} onEditItems={onEditItems} />
-  );
-
   return (
     <>
       <FlatList
         data={buildReviewRows(items, questions, areDuplicatesShown)}
-        renderItem={(info) => <View style={styles.row}>{renderRow(info)}</View>}
-        ListHeaderComponent={header}
+        renderItem={(info) => {
+          const row = renderRow(info);
+          return row ? <View style={styles.row}>{row}</View> : null;
+        }}
+        ListHeaderComponent={areAllDuplicates ? AllDuplicatesMessage : null}
         windowSize={5}
         contentContainerStyle={styles.content}
       />
