@@ -1,8 +1,8 @@
 import { Database } from "node-sqlite3-wasm";
 
-/** Returns an in-memory SQLite database with the four expo-sqlite methods that the app calls. */
-export function openNodeConnection() {
-  const database = new Database(":memory:");
+/** Returns a SQLite database with the four expo-sqlite methods that the app calls. */
+export function openNodeConnection(path = ":memory:") {
+  const database = new Database(path);
   return {
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters) => database.run(sql, parameters),
