@@ -111,6 +111,17 @@ test("locked and missing weeks", async ({ page }) => {
   await saveScreenshots(page, "week-locked");
 });
 
+test("unreadable Log", async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() =>
+    globalThis.quadrille.app.database.read((connection) =>
+      connection.execAsync("DROP TABLE weekSummaries"),
+    ),
+  );
+  await openTab(page, "Log");
+  await saveScreenshots(page, "log-error");
+});
+
 test("Analytics @main", async ({ page }) => {
   await openApp(page, { path: "/analytics" });
   await loadSampleAccount(page);
