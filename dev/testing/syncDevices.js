@@ -63,30 +63,61 @@ export function getSyncState(app) {
   return app.stores.sync.getState();
 }
 
+/** Returns the sorted titles of the tasks on the Board, in Later and in the Bin. */
+export function getTaskTitles(app) {
+  const { tasksById } = app.stores.board.getState();
+  return [...tasksById.values()].map((task) => task.title).sort();
+}
+
+/** Resolves once `predicate` holds for the state of the zustand `store`. */
+export function waitForState(store, predicate) {
+  return new Promise((resolve) => {
+    const checkState = (state) => predicate(state) && resolve();
+    store.subscribe(checkState);
+    checkState(store.getState());
+  });
+}
+
+const isPull = ({ method, url }) => method === "get" && url === "/sync";
 const isPush = ({ method, url }) => method === "post" && url === "/sync";
 
-/** Awaits `operation` after the next push of `app` is built and before it is sent. */
-export function interceptNextPush(app, operation) {
-  const { request: interceptors } = app.services.httpClient.interceptors;
-  const interceptorId = interceptors.use(async (config) => {
-    if (isPush(config)) {
+/** Awaits `operation` for the next matching request or response. Returns the cancel function. */
+function interceptOnce(interceptors, isMatch, operation) {
+  const interceptorId = interceptors.use(async (message) => {
+    if (isMatch(message)) {
       interceptors.eject(interceptorId);
       await operation();
     }
-    return config;
+    return message;
   });
+  return () => interceptors.eject(interceptorId);
 }
 
 export function throwNetworkError() {
   throw new ApiError("unreachable", "The test dropped the connection");
 }
 
+/** Awaits `operation` after the next push of `app` is built and before it is sent. */
+export function interceptNextPush(app, operation) {
+  const { request } = app.services.httpClient.interceptors;
+  return interceptOnce(request, isPush, operation);
+}
+
 /** Lets the next push of `app` reach the server, and loses its response. */
 export function dropNextPushResponse(app) {
-  const { response: interceptors } = app.services.httpClient.interceptors;
-  const interceptorId = interceptors.use((response) => {
-    if (!isPush(response.config)) return response;
-    interceptors.eject(interceptorId);
-    return throwNetworkError();
-  });
+  const { response } = app.services.httpClient.interceptors;
+  return interceptOnce(
+    response,
+    ({ config }) => isPush(config),
+    throwNetworkError,
+  );
+}
+
+export function dropNextPullResponse(app) {
+  const { response } = app.services.httpClient.interceptors;
+  return interceptOnce(
+    response,
+    ({ config }) => isPull(config),
+    throwNetworkError,
+  );
 }

@@ -1,0 +1,126 @@
+import { loadSampleAccount } from "../../../dev/sampleAccount";
+import { createTestApp } from "../../../dev/testing/createTestApp";
+import { seedTasks } from "../../../dev/testing/seedTasks";
+import {
+  createEmail,
+  getSyncState,
+  getTaskTitles,
+  setUpSyncServer,
+  syncDevices,
+  throwNetworkError,
+} from "../../../dev/testing/syncDevices";
+import { deleteAllData, deleteCloudData } from "../deleteDataActions";
+
+const { createDevice } = setUpSyncServer();
+
+let email;
+let device;
+
+beforeEach(async () => {
+  email = createEmail();
+  device = await createDevice(email);
+  await seedTasks(device, [{ title: "File taxes" }]);
+  await syncDevices(device);
+});
+
+function getNonEmptyTableNames(app) {
+  return app.database.read(async (connection) => {
+    const tables = await connection.getAllAsync(
+      "SELECT name FROM pragma_table_list WHERE name NOT LIKE 'sqlite%'",
+      [],
+    );
+    const names = [];
+    for (const { name } of tables) {
+      if (await connection.getFirstAsync(`SELECT 1 FROM ${name}`, []))
+        names.push(name);
+    }
+    return names;
+  });
+}
+
+test.each([deleteCloudData, deleteAllData])(
+  "%p empties the cloud",
+  async (deleteData) => {
+    await deleteData(device);
+
+    const newDevice = await createDevice(email);
+    await syncDevices(newDevice);
+    expect(getTaskTitles(newDevice)).toEqual([]);
+  },
+);
+
+test.each([deleteCloudData, deleteAllData])(
+  "%p removes the token",
+  async (deleteData) => {
+    await deleteData(device);
+
+    expect(await device.services.tokenStorage.getToken()).toBeNull();
+    expect(getSyncState(device).isEnabled).toBe(false);
+  },
+);
+
+test("deleteCloudData keeps the local data", async () => {
+  await deleteCloudData(device);
+
+  expect(getTaskTitles(device)).toEqual(["File taxes"]);
+});
+
+describe("deleteAllData", () => {
+  test("empties every table without an account or a connection", async () => {
+    const app = await createTestApp();
+    await loadSampleAccount(app);
+
+    await deleteAllData(app);
+
+    expect(await getNonEmptyTableNames(app)).toEqual([]);
+  });
+
+  test("empties the Board", async () => {
+    await deleteAllData(device);
+
+    expect(getTaskTitles(device)).toEqual([]);
+  });
+
+  test("deletes the photos", async () => {
+    const { photoStorage } = device.services;
+    await photoStorage.savePhoto("photo", "page.jpg");
+
+    await deleteAllData(device);
+
+    expect(photoStorage.photosById.size).toBe(0);
+  });
+
+  test("stores nothing from a pull that was already answered", async () => {
+    const newDevice = await createDevice(email);
+    newDevice.services.httpClient.interceptors.response.use(
+      async (response) => {
+        if (response.config.url === "/sync") await deleteAllData(newDevice);
+        return response;
+      },
+    );
+
+    await syncDevices(newDevice);
+
+    expect(getTaskTitles(newDevice)).toEqual([]);
+  });
+
+  test("rejects and deletes nothing if the cloud cannot be reached", async () => {
+    device.services.httpClient.interceptors.request.use(throwNetworkError);
+
+    await expect(deleteAllData(device)).rejects.toMatchObject({
+      code: "unreachable",
+    });
+
+    expect(getTaskTitles(device)).toEqual(["File taxes"]);
+  });
+
+  test("rejects and deletes nothing if the token is refused", async () => {
+    await deleteCloudData(await createDevice(email));
+
+    await expect(deleteAllData(device)).rejects.toMatchObject({
+      code: "unauthorized",
+    });
+
+    expect(getTaskTitles(device)).toEqual(["File taxes"]);
+  });
+});
