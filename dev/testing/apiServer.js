@@ -1,4 +1,5 @@
 import { spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { join } from "node:path";
 import { WebSocket } from "ws";
@@ -6,6 +7,10 @@ import { requestSignInCode, verifySignInCode } from "../../src/api/auth";
 import { createHttpClient } from "../../src/api/httpClient";
 
 const RUN_PYTHON_PATH = join(__dirname, "../scripts/runPython.mjs");
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
 
 /** Returns the codes that the console mailer printed for `email` in `output`, oldest first. */
 export function findSignInCodes(output, email) {
@@ -17,6 +22,11 @@ export function findSignInCodes(output, email) {
 /** Unlike a phone's WebSocket, that of `ws` throws an error event that has no listener. */
 export function createNodeWebSocket(url) {
   return new WebSocket(url).on("error", () => {});
+}
+
+/** Returns a WebSocket that never connects. */
+export function createSilentWebSocket() {
+  return { close() {} };
 }
 
 /** Starts the real API server on loopback, with a temporary PostgreSQL database. */

@@ -1,15 +1,12 @@
-import { randomUUID } from "node:crypto";
 import { ApiError } from "../../src/api/httpClient";
 import { signIn } from "../../src/store/accountActions";
 import { syncNow } from "../../src/store/syncStore";
-import { startApiServer } from "./apiServer";
+import {
+  createEmail,
+  createSilentWebSocket,
+  startApiServer,
+} from "./apiServer";
 import { createTestApp } from "./createTestApp";
-
-const createSilentWebSocket = () => ({ close() {} });
-
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 /**
  * Runs the real server during the calling test file. Its devices are test apps that are offline
@@ -67,15 +64,6 @@ export function getSyncState(app) {
 export function getTaskTitles(app) {
   const { tasksById } = app.stores.board.getState();
   return [...tasksById.values()].map((task) => task.title).sort();
-}
-
-/** Resolves once `predicate` holds for the state of the zustand `store`. */
-export function waitForState(store, predicate) {
-  return new Promise((resolve) => {
-    const checkState = (state) => predicate(state) && resolve();
-    store.subscribe(checkState);
-    checkState(store.getState());
-  });
 }
 
 const isPull = ({ method, url }) => method === "get" && url === "/sync";

@@ -26,6 +26,7 @@ export async function deleteAllData(app) {
   await clearDatabase(database);
   await loadStores(app);
   clearTextDrafts();
+  services.backupFiles.deleteSharedFile();
   await services.photoStorage.deleteAllPhotos();
   await services.tokenStorage.deleteToken();
 }

@@ -1,13 +1,16 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { CODE_LENGTH } from "../../domain/signIn";
+import { formatCount } from "../../domain/text";
 import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { PillButton } from "../common/PillButton";
-import { ScreenBody, ScreenFooter } from "../common/Screen";
+import { ScreenFooter } from "../common/Screen";
 import { Text } from "../common/Text";
 import { CodeInput } from "./CodeInput";
-import { SignInError, SignInHeading } from "./SignInParts";
+import { useStyles } from "./CodeStep.styles";
+import { SignInBody, SignInError } from "./SignInParts";
 
 const RESEND_DELAY_MS = 30_000;
 const REFUSED_CODE_ERRORS = [
@@ -18,16 +21,19 @@ const REFUSED_CODE_ERRORS = [
 ];
 
 function ResendButton({ flow: { sentCode, pendingStep, sendCode } }) {
+  const styles = useStyles();
   const remainingSeconds = useRemainingSeconds(
     sentCode.sentAt + RESEND_DELAY_MS,
   );
   if (remainingSeconds > 0)
     return (
-      <PillButton
-        icon="clock"
-        label={`Resend in ${remainingSeconds} s`}
-        isDisabled
-      />
+      <View style={styles.countdown}>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          isCentered
+        >{`Resend in ${formatCount(remainingSeconds, "second")}`}</Text>
+      </View>
     );
   if (pendingStep === "send")
     return <PillButton icon="send" label="Sending…" isDisabled />;
@@ -57,12 +63,10 @@ export function CodeStep({ flow }) {
 
   return (
     <>
-      <ScreenBody>
-        <SignInHeading icon="mail" title="Check your email">
-          Enter the code we sent to{" "}
-          <Text variant="bodyMedium">{flow.sentCode.email}</Text>. It works for
-          10 minutes.
-        </SignInHeading>
+      <SignInBody
+        title="Check your email"
+        message={`Enter the code we sent to ${flow.sentCode.email}. It works for 10 minutes.`}
+      >
         <CodeInput
           code={code}
           isInvalid={
@@ -70,6 +74,7 @@ export function CodeStep({ flow }) {
           }
           onChange={handleChange}
         />
+        <SignInError error={flow.error} />
         <ButtonRow>
           <ResendButton flow={flow} />
           <PillButton
@@ -78,9 +83,8 @@ export function CodeStep({ flow }) {
             onPress={flow.returnToEmail}
           />
         </ButtonRow>
-      </ScreenBody>
+      </SignInBody>
       <ScreenFooter hasDivider={false}>
-        <SignInError error={flow.error} />
         <Button
           label="Sign in"
           isDisabled={code.length < CODE_LENGTH}

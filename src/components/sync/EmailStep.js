@@ -1,8 +1,8 @@
 import { validateEmail } from "../../domain/signIn";
 import { Button } from "../common/Button";
-import { ScreenBody, ScreenFooter } from "../common/Screen";
+import { ScreenFooter } from "../common/Screen";
 import { TextField } from "../common/TextField";
-import { SignInError, SignInHeading } from "./SignInParts";
+import { SignInBody, SignInError } from "./SignInParts";
 
 /** `flow` is the result of `useSignIn`; `form` has the field "email". */
 export function EmailStep({ flow, form }) {
@@ -11,11 +11,10 @@ export function EmailStep({ flow, form }) {
   );
   return (
     <>
-      <ScreenBody>
-        <SignInHeading icon="refresh-cw" title="One board, every device">
-          Sign in to keep a copy of your tasks in the cloud and pick them up
-          anywhere.
-        </SignInHeading>
+      <SignInBody
+        title="Your board, everywhere"
+        message="Sign in to keep a copy of your tasks in the cloud and use them on your other devices."
+      >
         <TextField
           control={form.control}
           name="email"
@@ -31,9 +30,9 @@ export function EmailStep({ flow, form }) {
           enterKeyHint="send"
           onSubmitEditing={submitEmail}
         />
-      </ScreenBody>
-      <ScreenFooter hasDivider={false}>
         <SignInError error={flow.error} />
+      </SignInBody>
+      <ScreenFooter hasDivider={false}>
         <Button
           label="Email me a code"
           isLoading={flow.pendingStep === "send"}

@@ -1,19 +1,34 @@
+import { useRef } from "react";
 import { View } from "react-native";
-import { IconBadge } from "../common/IconBadge";
+import { Logo } from "../common/Logo";
 import { Notice } from "../common/Notice";
+import { ScreenBody } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useStyles } from "./SignInParts.styles";
 
-export function SignInHeading({ icon, title, children }) {
+/** A heading above the fields in `children`, which stay in view when the keyboard opens. */
+export function SignInBody({ title, message, children }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const scrollToFields = () =>
+    scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <View style={styles.heading}>
-      <IconBadge icon={icon} tone="success" size={56} />
-      <Text role="heading" variant="subtitle" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="secondaryText">{children}</Text>
-    </View>
+    <ScreenBody
+      ref={scrollRef}
+      onLayout={scrollToFields}
+      onContentSizeChange={scrollToFields}
+    >
+      <View style={styles.heading}>
+        <Logo size={64} />
+        <Text role="heading" variant="subtitle" isCentered style={styles.title}>
+          {title}
+        </Text>
+        <Text color="secondaryText" isCentered style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </ScreenBody>
   );
 }
 

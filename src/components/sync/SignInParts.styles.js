@@ -2,6 +2,12 @@ import { createThemedStyles } from "../../hooks/useTheme";
 import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
-  heading: { gap: spacing.sm, paddingVertical: spacing.sm },
-  title: { marginTop: spacing.xs },
+  heading: {
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  title: { marginTop: spacing.sm },
+  message: { alignSelf: "stretch" },
 }));

@@ -1,7 +1,7 @@
+import { createEmail } from "../../../dev/testing/apiServer";
 import { restartTestApp } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import {
-  createEmail,
   getSyncState,
   getTaskTitles,
   setUpSyncServer,

@@ -1,15 +1,17 @@
 import { loadSampleAccount } from "../../../dev/sampleAccount";
+import { createEmail } from "../../../dev/testing/apiServer";
 import { createTestApp } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import {
-  createEmail,
   getSyncState,
   getTaskTitles,
   setUpSyncServer,
   syncDevices,
   throwNetworkError,
 } from "../../../dev/testing/syncDevices";
+import { waitForState } from "../../../dev/testing/waitForState";
 import { deleteAllData, deleteCloudData } from "../deleteDataActions";
+import { getTextDraft, setTextDraft } from "../textDrafts";
 
 const { createDevice } = setUpSyncServer();
 
@@ -88,6 +90,42 @@ describe("deleteAllData", () => {
     await deleteAllData(device);
 
     expect(photoStorage.photosById.size).toBe(0);
+  });
+
+  test("deletes the last exported backup", async () => {
+    const { backupFiles } = device.services;
+    await backupFiles.shareFile({ name: "backup.json" });
+
+    await deleteAllData(device);
+
+    expect(backupFiles.sharedFile).toBeNull();
+  });
+
+  test("discards unsaved text", async () => {
+    setTextDraft("note", "Call the accountant");
+
+    await deleteAllData(device);
+
+    expect(getTextDraft("note")).toBeUndefined();
+  });
+
+  test("cancels the reminders", async () => {
+    const { services, stores } = device;
+    await seedTasks(device, [
+      { title: "Call Sam", deadline: "2027-01-15T17:00" },
+    ]);
+    await waitForState(
+      stores.reminders,
+      ({ reminders }) => reminders.length > 0,
+    );
+
+    await deleteAllData(device);
+    await waitForState(
+      stores.reminders,
+      ({ reminders }) => reminders.length === 0,
+    );
+
+    expect(await services.notifier.getScheduledTaskIds()).toEqual([]);
   });
 
   test("stores nothing from a pull that was already answered", async () => {

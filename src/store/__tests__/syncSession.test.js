@@ -1,15 +1,17 @@
-import { createNodeWebSocket } from "../../../dev/testing/apiServer";
+import {
+  createEmail,
+  createNodeWebSocket,
+} from "../../../dev/testing/apiServer";
 import { restartTestApp } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import {
-  createEmail,
   dropNextPullResponse,
   getSyncState,
   getTaskTitles,
   setUpSyncServer,
   syncDevices,
-  waitForState,
 } from "../../../dev/testing/syncDevices";
+import { waitForState } from "../../../dev/testing/waitForState";
 import { setSyncEnabled } from "../accountActions";
 import { deleteCloudData } from "../deleteDataActions";
 import { syncNow } from "../syncStore";
