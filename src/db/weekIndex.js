@@ -1,6 +1,6 @@
 import { computeWeekStatistics } from "../domain/weeks/statistics";
 import { JSON_ARRAY_VALUES } from "./recordSql";
-import { getClosedWeek } from "./weeks";
+import { getClosedWeek, updateLogTotals } from "./weeks";
 
 /*
  * Local data derived from closed weeks and never synced. It is updated when a week or task is
@@ -41,6 +41,7 @@ export async function indexWeeks(transaction, records) {
     [JSON.stringify(entries)],
   );
   for (const week of weeks) await updateWeekSummary(transaction, week.id);
+  await updateLogTotals(transaction);
 }
 
 export async function updateDerivedTaskColumns(transaction, taskIds) {

@@ -1,10 +1,13 @@
 import { mergeSnapshots } from "../domain/weeks/snapshot";
+import { getValue, setValue } from "./keyValues";
 import { buildRecordSql, selectJson } from "./recordSql";
 
 /*
  * A week summary is `{ id, sequenceNumber, startDate, endDate }` with the week's statistics.
  * Reading one parses no snapshot.
  */
+
+const LOG_TOTALS_KEY = "logTotals";
 
 async function selectWeekSummaries(connection, clauses, parameters) {
   const rows = await connection.getAllAsync(
@@ -18,18 +21,23 @@ async function selectWeekSummaries(connection, clauses, parameters) {
   }));
 }
 
+/** Stores the totals of all summaries, so that opening the Log reads only its first page. */
+export async function updateLogTotals(transaction) {
+  const totals = await transaction.getFirstAsync(
+    "SELECT count(*) AS weekCount, total(doneCount) AS doneCount FROM weekSummaries",
+  );
+  await setValue(transaction, LOG_TOTALS_KEY, totals);
+}
+
 /** Returns the totals of all closed weeks, and as `weeks` the newest `limit` summaries. */
 export async function getLog(connection, limit) {
-  const totals = await connection.getFirstAsync(
-    "SELECT count(*) AS weekCount, coalesce(sum(doneCount), 0) AS doneCount FROM weekSummaries",
-    [],
-  );
+  const totals = await getValue(connection, LOG_TOTALS_KEY);
   const weeks = await selectWeekSummaries(
     connection,
     "ORDER BY startDate DESC, sequenceNumber DESC LIMIT ?",
     [limit],
   );
-  return { ...totals, weeks };
+  return { weekCount: 0, doneCount: 0, ...totals, weeks };
 }
 
 /** Returns the summaries from `minStartDate` and `minSequenceNumber` on, oldest first. */

@@ -34,10 +34,11 @@ function groupByCalendarWeek(weeks) {
 
   return groups
     .map((group, weekOffset) => {
-      const startDate =
-        group[0]?.startDate ??
-        addDaysToDate(lastWeek.startDate, -7 * weekOffset);
-      return { startDate, endDate: addDaysToDate(startDate, 6), weeks: group };
+      const { startDate, endDate } = group[0] ?? {
+        startDate: addDaysToDate(lastWeek.startDate, -7 * weekOffset),
+        endDate: addDaysToDate(lastWeek.endDate, -7 * weekOffset),
+      };
+      return { startDate, endDate, weeks: group };
     })
     .reverse();
 }
