@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
 import { NavigationHeader } from "../components/common/Headers";
@@ -10,6 +11,9 @@ import { useApp } from "../hooks/useApp";
 import { useCalendar } from "../hooks/useCalendar";
 import { useUnarchivedTasks } from "../hooks/useTasks";
 import { wrapUpWeek } from "../store/wrapUpActions";
+
+// Below this window height, divided by the font scale, the logo and Cancel give way to the counts.
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 function AlreadyWrappedUp({ onOpenBoard }) {
   return (
@@ -28,6 +32,8 @@ function AlreadyWrappedUp({ onOpenBoard }) {
 
 function WrapUpContent({ navigation }) {
   const app = useApp();
+  const { height, fontScale } = useWindowDimensions();
+  const isFullLayout = height / fontScale >= MIN_FULL_LAYOUT_HEIGHT;
   const calendar = useCalendar();
   const tasks = useUnarchivedTasks();
   const [shownSequenceNumber] = useState(calendar.openWeek.sequenceNumber);
@@ -56,19 +62,21 @@ function WrapUpContent({ navigation }) {
     return <AlreadyWrappedUp onOpenBoard={openBoard} />;
   return (
     <>
-      <WrapUpSummary preview={preview} />
+      <WrapUpSummary preview={preview} hasLogo={isFullLayout} />
       <ScreenFooter hasDivider={false}>
         <Button
           label={preview.confirmLabel}
           isLoading={isSaving}
           onPress={handleConfirm}
         />
-        <Button
-          variant="plain"
-          label="Cancel"
-          isDisabled={isSaving}
-          onPress={() => navigation.goBack()}
-        />
+        {isFullLayout && (
+          <Button
+            variant="plain"
+            label="Cancel"
+            isDisabled={isSaving}
+            onPress={() => navigation.goBack()}
+          />
+        )}
       </ScreenFooter>
     </>
   );

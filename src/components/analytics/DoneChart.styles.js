@@ -20,9 +20,8 @@ export const useStyles = createThemedStyles(() => ({
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
+    justifyContent: "space-around",
+    gap: spacing.xs,
   },
   legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 }));

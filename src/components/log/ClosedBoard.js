@@ -31,7 +31,7 @@ function ClosedWeekChips({ week }) {
       />
       <Chip icon="check" label={`${doneCount} done`} />
       {openCount > 0 && (
-        <Chip icon="arrow-right" label={`${openCount} rolled forward`} />
+        <Chip icon="arrow-right" label={`${openCount} rolled over`} />
       )}
     </ChipRow>
   );

@@ -1,5 +1,5 @@
+import { formatDateRange } from "../../domain/dateFormats";
 import { formatCount } from "../../domain/text";
-import { formatWeekDates } from "../../domain/weeks/log";
 import { getOpenWeekTitle } from "../../domain/weeks/openWeek";
 import { useApp } from "../../hooks/useApp";
 import { useCalendar } from "../../hooks/useCalendar";
@@ -55,7 +55,7 @@ export function ExportWinsSheet({ closedWeeks, onClose }) {
         {unlockedWeeks.slice(0, MAX_LISTED_WEEK_COUNT).map((week) => (
           <Row
             key={week.id}
-            label={formatWeekDates(week, calendar)}
+            label={formatDateRange(week, calendar.locale)}
             value={formatCount(week.doneCount, "win")}
             trailing={shareIcon}
             onPress={() => handleClosedWeekPress(week)}

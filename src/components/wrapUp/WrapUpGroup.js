@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { isFlagged } from "../../domain/tasks";
 import { ZONE_LABELS } from "../../domain/zones";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
@@ -20,6 +21,7 @@ const COUNT_COLORS = {
 export function GroupHeader({ section, onToggle }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const { key, label, description, tasks, data, isFirst } = section;
   const { text, background } = COUNT_COLORS[key];
   const isExpanded = data.length > 0;
@@ -38,7 +40,9 @@ export function GroupHeader({ section, onToggle }) {
           </Text>
         </View>
         <View style={styles.labels}>
-          <Text variant="bodyMedium">{label}</Text>
+          <Text variant={isCompact ? "captionStrong" : "bodyMedium"}>
+            {label}
+          </Text>
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {description}
           </Text>

@@ -3,6 +3,6 @@ import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
   heading: { alignItems: "center", gap: spacing.sm },
-  dates: { marginTop: spacing.md },
+  picture: { marginBottom: spacing.md },
   message: { maxWidth: 320 },
 }));

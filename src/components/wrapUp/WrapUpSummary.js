@@ -9,7 +9,7 @@ import { useStyles } from "./WrapUpSummary.styles";
 const renderTask = ({ item }) => <GroupTask task={item} />;
 
 /** Shows the result of `previewWrapUp`. A group expands to list its tasks. */
-export function WrapUpSummary({ preview }) {
+export function WrapUpSummary({ preview, hasLogo }) {
   const styles = useStyles();
   const { dates, title, message, timingNote, groups } = preview;
   const [expandedKey, setExpandedKey] = useState(null);
@@ -32,7 +32,7 @@ export function WrapUpSummary({ preview }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <WrapUpHeading dates={dates} title={title} message={message}>
-            <Logo size={88} />
+            {hasLogo && <Logo size={88} />}
           </WrapUpHeading>
           {timingNote && <Notice icon="clock" message={timingNote} />}
         </View>
