@@ -56,12 +56,15 @@ describe("headings", () => {
     ]);
   });
 
-  test.each(["Guest list", "Make a list", "Meeting notes", "Plan the week"])(
-    "keeps the first line %j as a task",
-    (title) => {
-      expect(getTitles(`${title}\nwash car`)).toEqual([title, "Wash car"]);
-    },
-  );
+  test.each([
+    "Guest list",
+    "Lesson plan",
+    "Make a list",
+    "Meeting notes",
+    "Plan the week",
+  ])("keeps the first line %j as a task", (title) => {
+    expect(getTitles(`${title}\nwash car`)).toEqual([title, "Wash car"]);
+  });
 
   test("keeps a header with no lines as a task", () => {
     expect(getTitles("wash car\n\nCall Sam:")).toEqual([

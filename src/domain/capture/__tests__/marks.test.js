@@ -30,6 +30,7 @@ test.each([
   "☑ wash car",
   "wash car ✔️",
   "~~wash car~~",
+  "wash car".replace(/./g, "$&\u0336"),
   "x wash car",
   "X wash car",
   "x 2027-01-09 2027-01-02 wash car",
@@ -102,6 +103,12 @@ test("lists a starred line first", () => {
     { title: "Mend fence", isUrgent: true },
     { title: "Wash car", isUrgent: false },
   ]);
+});
+
+test("reads asterisks as stars below a plain task", () => {
+  const items = getItems("Dentist\n* call Sam\n* pay rent");
+
+  expect(items.map(({ isUrgent }) => isUrgent)).toEqual([true, true, false]);
 });
 
 test("reads a short struck word as a correction", () => {

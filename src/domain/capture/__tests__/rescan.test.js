@@ -28,6 +28,15 @@ test("matches a renamed task by its captured wording", () => {
   ).toMatchObject(SKIPPED);
 });
 
+test("matches a task that the user moved to another project", () => {
+  const page = "Launch:\nbook venue";
+  const [item] = scanPage(page, []).items;
+
+  expect(scanPage(page, [{ ...item, tagNames: ["Events"] }])).toMatchObject(
+    SKIPPED,
+  );
+});
+
 test("keeps the zone that the user chose for a starred line", () => {
   expect(
     scanPage("★ book venue", [

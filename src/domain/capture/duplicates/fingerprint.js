@@ -4,7 +4,6 @@ import { STOPWORDS } from "../words/fingerprints";
 // Punctuation between digits is part of the number, so "1.1" differs from "11".
 const TOKEN =
   /[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|(?<=\d)[.,:/⁄-](?=\d))*(?:\+\+|#)?/gu;
-const MAX_SOURCE_WORDINGS = 20;
 const THOUSANDS_SEPARATOR = /(\d),(?=\d{3}\b)/g;
 
 /** Returns the space-separated words of `title` without case, accents, punctuation or stopwords. */
@@ -21,15 +20,4 @@ export function createFingerprint(title) {
   return tokens
     .filter((token, index) => !STOPWORDS.has(token) || isLabel(token, index))
     .join(" ");
-}
-
-/** Returns the fingerprints in a task's `sourceFingerprint`: one line per confirmed wording. */
-export function getSourceWordings({ sourceFingerprint }) {
-  return sourceFingerprint ? sourceFingerprint.split("\n") : [];
-}
-
-/** Returns the `sourceFingerprint` that covers `records`, which are confirmed as one task. */
-export function mergeSourceWordings(records) {
-  const wordings = new Set(records.flatMap(getSourceWordings));
-  return [...wordings].slice(-MAX_SOURCE_WORDINGS).join("\n");
 }

@@ -1,6 +1,6 @@
 import { normalizeName } from "../../text";
 import { Similarity } from "./compareFingerprints";
-import { getSourceWordings } from "./fingerprint";
+import { hasSourceOf, hasSourceProject } from "./sourceFingerprint";
 import { canBeSameTask } from "./mergeDrafts";
 import { getTaskState, hasSameSourcePhrase } from "./taskOutcome";
 
@@ -15,6 +15,8 @@ export function isInOtherProject(draft, { value: task, similarity }, tagIndex) {
   const getProjectNames = ({ tagNames }) =>
     tagNames.filter(tagIndex.isProject).map(normalizeName);
   if (!draft.projectName && similarity === Similarity.SAME) return false;
+  if (draft.projectName && hasSourceProject(task, draft.projectName))
+    return false;
   const draftNames = draft.projectName
     ? [draft.projectName]
     : getProjectNames(draft);
@@ -44,9 +46,7 @@ function getPairCosts(draft, task, context) {
   )
     ? 0
     : 1;
-  const wordingCost = getSourceWordings(task).includes(draft.sourceFingerprint)
-    ? 0
-    : 1;
+  const wordingCost = hasSourceOf(task, draft) ? 0 : 1;
   return [
     ...(isPhoto ? [scheduleCost, stateCost] : [stateCost, scheduleCost]),
     projectCost,

@@ -2,7 +2,10 @@ import Fuse from "fuse.js/basic";
 
 import { createQuestion } from "../review/questions";
 import { Similarity } from "./compareFingerprints";
-import { mergeSourceWordings, getSourceWordings } from "./fingerprint";
+import {
+  mergeSourceFingerprints,
+  getSourceWordings,
+} from "./sourceFingerprint";
 import { FingerprintIndex } from "./FingerprintIndex";
 import {
   createTaskClaims,
@@ -94,7 +97,7 @@ function applyTaskMatch(draft, match, context) {
 /** Makes the matched task store the wording of `draft`, so that its next capture matches exactly. */
 function storeWording(draft, claims) {
   const task = draft.matchedTask;
-  const sourceFingerprint = mergeSourceWordings([
+  const sourceFingerprint = mergeSourceFingerprints([
     task,
     ...claims.getDrafts(task),
   ]);
@@ -165,7 +168,7 @@ export function resolveDuplicates(drafts, tagIndex, context) {
     const line = findClosestValue(draft, addedLines);
     if (line && confirmSameTask(draft, line, "captured")) {
       mergeDraft(line, draft);
-      line.sourceFingerprint = mergeSourceWordings([line, draft]);
+      line.sourceFingerprint = mergeSourceFingerprints([line, draft]);
     }
   }
   for (const draft of rewordedDrafts) storeWording(draft, claims);

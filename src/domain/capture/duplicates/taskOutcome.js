@@ -1,6 +1,5 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { parseISO } from "date-fns/parseISO";
-
+import { toDateString } from "../../dates";
+import { getDeadlineDate } from "../../deadlines";
 import { Zone } from "../../zones";
 import { areEquivalentPhrases } from "../schedule/findSchedule";
 
@@ -62,8 +61,7 @@ function canComplete({ task, hasFinishedMatch }, { kind, capturedAt }) {
   if (!task.recurrenceRule) return true;
   if (kind === "photo") return !isNextOccurrence(task) && !hasFinishedMatch;
   const isDueLater =
-    task.deadline &&
-    differenceInCalendarDays(parseISO(task.deadline), capturedAt) > 0;
+    task.deadline && getDeadlineDate(task.deadline) > toDateString(capturedAt);
   return !(hasFinishedMatch && isDueLater);
 }
 

@@ -66,8 +66,12 @@ function nestLines(lines) {
 }
 
 /** A step has no done state in a classification, so a ticked one is recorded in the note. */
-function addChildLine(entry, line) {
-  if (line.heading?.isOnlyDay && !entry.scheduleText)
+function addChildLine(entry, line, index, childLines) {
+  // One day is the deadline; several are steps, as in a meal plan.
+  const isSoleDay =
+    line.heading?.isOnlyDay &&
+    !childLines.some((other) => other !== line && other.heading?.isOnlyDay);
+  if (isSoleDay && !entry.scheduleText)
     return inheritFields(entry, line.heading);
   const { text, isDone, isUrgent } = readMarks(line.text);
   if (!text) return inheritFields(entry, { isDone, isUrgent });

@@ -12,7 +12,7 @@ import {
   TITLE_SUFFIXES,
   URGENT_LABELS,
 } from "../words/lists";
-import { CLEAR_VERBS, isVerb } from "../words/verbs";
+import { CLEAR_VERBS, isVerb, TASK_NOUNS } from "../words/verbs";
 import { startsWithCommand } from "./fillers";
 import { readMarks } from "./readMarks";
 
@@ -24,6 +24,7 @@ const COLON_HEADING = /^(.+)[:：](?: @\S+)*$/;
 const DECORATED_HEADING = /^(?:={2,} ?(.+?) ?={2,}|-{2,} ?(.+?) ?-{2,})$/;
 const LEADING_MARK = /^(?:\* |\[x\]|[☑☒])/i;
 const UPPER_CASE_NAME = /^[A-Z][A-Z &/]+$/;
+const UNAMBIGUOUS_TITLE_WORD = /todo|task|list|dump|week|day|tomorrow/;
 const WEEK_TITLE = /^(?:week (?:of|commencing|starting|beginning)|w c) .*\d/;
 const POSSESSIVE_DAY = /^(\w+day|tomorrow)['’]s\b/i;
 
@@ -171,7 +172,10 @@ function readUnmarkedHeading(lines, index, context) {
   const heading = classifyHeading(line.text, context);
   if (heading.isOnlyDay) return heading;
   if (line.hasBullet || index === lines.length - 1) return null;
-  if (heading.kind === "status") return heading;
+  const isLowerCase = /^[a-z]/.test(line.text);
+  if (heading.kind === "status")
+    return line.followsBlankLine || !isLowerCase ? heading : null;
+  if (isLowerCase && !UNAMBIGUOUS_TITLE_WORD.test(label)) return null;
 
   const startsList =
     line.isBold ||
@@ -185,12 +189,17 @@ function readUnmarkedHeading(lines, index, context) {
   if (isDone || !isNounPhrase(label)) return null;
   if (index === 0 && isNamedListTitle(label, lines[1]))
     return { kind: "title", note: line.text };
+  const isTaskAboveStars =
+    TASK_NOUNS.has(label) &&
+    startsWithCommand(lines[index + 1].text.replace(/^\* /, "")) &&
+    !lines[index + 1].hasBullet;
   const startsBlock =
     line.followsBlankLine || line.isBold || lines[index - 1]?.hasBullet;
   return startsList &&
     startsBlock &&
     !heading.scheduleText &&
-    !/^[a-z]/.test(line.text)
+    !isLowerCase &&
+    !isTaskAboveStars
     ? heading
     : null;
 }

@@ -1,6 +1,8 @@
+import { getDeadlineDate } from "../../deadlines";
 import { MAX_TITLE_LENGTH } from "../../limits";
 import { normalizeName } from "../../text";
 import { createFingerprint } from "../duplicates/fingerprint";
+import { createSourceFingerprint } from "../duplicates/sourceFingerprint";
 import { findSchedule, resolveSchedule } from "../schedule/findSchedule";
 import {
   capitalize,
@@ -17,7 +19,8 @@ function removeSchedulePhrases(title, schedule, context) {
   const isStored =
     (!written.hasDate ||
       Boolean(schedule.recurrenceRule) ||
-      written.deadline.slice(0, 10) === schedule.deadline.slice(0, 10)) &&
+      getDeadlineDate(written.deadline) ===
+        getDeadlineDate(schedule.deadline)) &&
     (!written.hasTime || schedule.hasTime) &&
     (!written.recurrenceRule || Boolean(schedule.recurrenceRule));
   return isStored ? written.remainingText : title;
@@ -79,6 +82,10 @@ export function createDraft(item, tagIndex, context) {
     ...tagIndex.findMentions(title),
   ];
   const headerTagName = item.header && writtenTags[0]?.tagName;
+  const projectName =
+    headerTagName && tagIndex.isProject(headerTagName)
+      ? normalizeName(headerTagName)
+      : null;
   const unstoredNames = writtenTags
     .filter(({ isLossless }) => !isLossless)
     .map(({ name }) => name);
@@ -88,7 +95,10 @@ export function createDraft(item, tagIndex, context) {
     action: item.isDone ? "addWin" : "add",
     title,
     fingerprint: createFingerprint(title),
-    sourceFingerprint: createFingerprint(sourceTitle),
+    sourceFingerprint: createSourceFingerprint(
+      createFingerprint(sourceTitle),
+      context.kind === "photo" ? projectName : null,
+    ),
     zone: item.zone,
     reason: item.reason,
     isUrgent: item.isUrgent,
@@ -97,10 +107,7 @@ export function createDraft(item, tagIndex, context) {
     alternativeDeadline: schedule?.alternativeDeadline ?? null,
     recurrenceRule: schedule?.recurrenceRule ?? null,
     sourceDeadlineText: schedule?.phrase ?? null,
-    projectName:
-      headerTagName && tagIndex.isProject(headerTagName)
-        ? normalizeName(headerTagName)
-        : null,
+    projectName,
     tagNames: [...new Set(tagNames.filter(Boolean))],
     steps: item.steps.map(collapseWhitespace).filter(Boolean),
     note: joinParts(

@@ -1,8 +1,9 @@
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isExists } from "date-fns/isExists";
+import { setDay } from "date-fns/setDay";
 
-import { createParser, Requires } from "./createParser";
+import { createExactTime, createParser, Requires } from "./createParser";
 import {
   DAY_NUMBER,
   DIGIT_ORDINAL,
@@ -26,6 +27,21 @@ const RANGE_END = `[-–]${DAY}| ?[-–] ?${MONTH} ${DAY}`;
 const OPTIONAL_YEAR = "(?:,? ((?:1[4-9]|20)\\d\\d)(?! words))?";
 // In "quiz 2 Feb 20" the day follows the month.
 const NO_FOLLOWING_DAY = `(?!\\.? ${DAY}\\b${NOT_A_TIME})`;
+const LEADING_DAY = `${DIGIT_ORDINAL}|${DAY_NUMBER}|${WORD_ORDINAL}(?= of)`;
+const YEAR_AFTER_MONTH = `(?:-(${YEAR}|\\d\\d)|${OPTIONAL_YEAR})`;
+// Spreadsheets append 00:00:00 to a date that has no time.
+const ISO_TIME = "[T ]00:00:00|T([01]\\d|2[0-3]):([0-5]\\d)(?::\\d\\d)?";
+
+const MONTH_THEN_DAY = `(${MONTH})\\.? ?(?:the )?(${DAY})${NOT_A_TIME}(${RANGE_END})?${OPTIONAL_YEAR}`;
+const DAY_THEN_MONTH = `(?:the )?(${LEADING_DAY})([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_FOLLOWING_DAY}${YEAR_AFTER_MONTH}`;
+const ISO_DATE = `(${YEAR})[-/.](\\d\\d?)[-/.](\\d\\d?)(?:${ISO_TIME})?`;
+const SLASH_DATE = `(\\d\\d?)/(\\d\\d?)(?:/(${YEAR}|\\d\\d))?`;
+const HYPHENATED_DATE = `(\\d\\d?)-(\\d\\d?)-(${YEAR}|\\d\\d)`;
+const DOTTED_DATE = `(\\d\\d?)\\.(\\d\\d?)(?:\\.(${YEAR}|\\d\\d)?)?`;
+const ORDINAL_DAY = `(?:(?:the )?(${DIGIT_ORDINAL})|the (${WORD_ORDINAL}))(?: of (the|this|next) month)?`;
+const NO_FOLLOWING_MONTH = `(?![/-]|\\.? (?:of )?${MONTH}\\b)`;
+const WEEKDAY_AND_DAY = `(${WEEKDAY}),? (?:the )?(${DIGIT_ORDINAL}|${DAY_NUMBER})${NOT_A_TIME}${NO_FOLLOWING_MONTH}`;
+
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
 const NUMERIC_IDIOM = /^(?:24\/7|7\/11|9\/11)$/;
 
@@ -87,9 +103,28 @@ function readMonthNameDate({ year, month, day, rangeEnd }, now) {
   return date && { requires, date, keepInTitle: Boolean(rangeEnd) };
 }
 
-function getSlashDateRequirement(text) {
+function readMonthThenDay([, month, day, rangeEnd, year], { now }) {
+  return readMonthNameDate({ year, month, day, rangeEnd }, now);
+}
+
+function readDayThenMonth(match, { now }) {
+  const [, day, rangeEnd, month, hyphenatedYear, year = hyphenatedYear] = match;
+  return readMonthNameDate({ year, month, day, rangeEnd }, now);
+}
+
+function readIsoDate([, year, month, day, hour, minute], { now }) {
+  const date = createDate(year, month - 1, Number(day), now);
+  const time = hour && createExactTime(Number(hour), Number(minute));
+  return date && { requires: Requires.ADVERBIAL_POSITION, date, ...time };
+}
+
+function getSlashDateRequirement([text]) {
   if (NUMERIC_IDIOM.test(text)) return Requires.DUE_KEYWORD;
   return FRACTION.test(text) ? Requires.CLAUSE_END : Requires.CLAUSE_EDGE;
+}
+
+function getHyphenatedDateRequirement([, , , year]) {
+  return year.length === 4 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION;
 }
 
 /** Dotted numbers are versions or decimals, unless the year or the locale shows a date. */
@@ -101,78 +136,49 @@ function getDottedDateRequirement([text, , , year], locale) {
   return hasTwoDots ? Requires.DUE_KEYWORD : null;
 }
 
-export const calendarDateParsers = [
-  createParser(
-    `(${MONTH})\\.? ?(?:the )?(${DAY})${NOT_A_TIME}(${RANGE_END})?${OPTIONAL_YEAR}`,
-    ([, month, day, rangeEnd, year], { now }) =>
-      readMonthNameDate({ year, month, day, rangeEnd }, now),
-  ),
-  createParser(
-    `(?:the )?(${DIGIT_ORDINAL}|${DAY_NUMBER}|${WORD_ORDINAL}(?= of))([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_FOLLOWING_DAY}(?:-(${YEAR}|\\d\\d)|${OPTIONAL_YEAR})`,
-    ([, day, rangeEnd, month, hyphenatedYear, year], { now }) =>
-      readMonthNameDate(
-        { year: hyphenatedYear ?? year, month, day, rangeEnd },
-        now,
-      ),
-  ),
-  createParser(
-    `(${YEAR})[-/.](\\d\\d?)[-/.](\\d\\d?)(?:[T ]00:00:00|T([01]\\d|2[0-3]):([0-5]\\d)(?::\\d\\d)?)?`,
-    ([, year, month, day, hour, minute], { now }) => {
-      const date = createDate(year, month - 1, Number(day), now);
-      const time = hour && {
-        hour: Number(hour),
-        minute: Number(minute),
-        meridiem: Math.floor(hour / 12),
-      };
-      return date && { requires: Requires.ADVERBIAL_POSITION, date, ...time };
-    },
-  ),
-  createParser(
-    `(\\d\\d?)/(\\d\\d?)(?:/(${YEAR}|\\d\\d))?`,
-    (match, options) => {
-      const date = createNumericDate(match, options);
-      return date && { requires: getSlashDateRequirement(match[0]), date };
-    },
-  ),
-  createParser(`(\\d\\d?)-(\\d\\d?)-(${YEAR}|\\d\\d)`, (match, options) => {
+function createNumericParser(source, getRequirement) {
+  return createParser(source, (match, options) => {
     const date = createNumericDate(match, options);
-    return (
-      date && {
-        requires:
-          match[3].length === 4 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION,
-        date,
-      }
-    );
-  }),
-  createParser(
-    `(\\d\\d?)\\.(\\d\\d?)(?:\\.(${YEAR}|\\d\\d)?)?`,
-    (match, options) => {
-      const date = createNumericDate(match, options);
-      const requires = getDottedDateRequirement(match, options.locale);
-      return date && requires && { requires, date };
-    },
-  ),
-  createParser(
-    `(?:(?:the )?(${DIGIT_ORDINAL})|the (${WORD_ORDINAL}))(?: of (the|this|next) month)?`,
-    ([, digits, word, month], { now }) => {
-      const startDate =
-        month === "next"
-          ? new Date(now.getFullYear(), now.getMonth() + 1)
-          : now;
-      return {
-        requires: digits ? Requires.CLAUSE_END : Requires.PREPOSITION,
-        date: getNextDayOfMonth(startDate, parseNumber(digits ?? word)),
-      };
-    },
-  ),
-  // A bare number after a weekday is a day of the month only if the two agree.
-  createParser(
-    `(${WEEKDAY}) (${DAY_NUMBER})${NOT_A_TIME}(?![/-]|\\.? ${MONTH}\\b)`,
-    ([, name, day], { now }) => {
-      const date = getNextDayOfMonth(now, Number(day));
-      return date.getDay() === parseWeekday(name)
-        ? { requires: Requires.CLAUSE_EDGE, date }
-        : null;
-    },
-  ),
+    const requires = getRequirement(match, options.locale);
+    return date && requires && { requires, date };
+  });
+}
+
+function readOrdinalDay([, digits, word, month], { now }) {
+  const startDate =
+    month === "next" ? new Date(now.getFullYear(), now.getMonth() + 1) : now;
+  return {
+    requires: digits ? Requires.CLAUSE_END : Requires.PREPOSITION,
+    date: getNextDayOfMonth(startDate, parseNumber(digits ?? word)),
+  };
+}
+
+/**
+ * Accepts "Mon 11" or "Monday 11th" if it is a date in the current week, as on a weekly spread, or
+ * the next such day of the month. A pair that contradicts itself is left to the other parsers.
+ */
+function readWeekdayAndDay([, name, dayText], { now, weekStartsOn }) {
+  const [weekday, day] = [parseWeekday(name), parseNumber(dayText)];
+  const date = [
+    setDay(now, weekday, { weekStartsOn }),
+    getNextDayOfMonth(now, day),
+  ].find(
+    (candidate) =>
+      candidate.getDay() === weekday && candidate.getDate() === day,
+  );
+  const requires = /\d$/.test(dayText)
+    ? Requires.CLAUSE_EDGE
+    : Requires.NOTHING;
+  return date && { requires, date };
+}
+
+export const calendarDateParsers = [
+  createParser(MONTH_THEN_DAY, readMonthThenDay),
+  createParser(DAY_THEN_MONTH, readDayThenMonth),
+  createParser(ISO_DATE, readIsoDate),
+  createNumericParser(SLASH_DATE, getSlashDateRequirement),
+  createNumericParser(HYPHENATED_DATE, getHyphenatedDateRequirement),
+  createNumericParser(DOTTED_DATE, getDottedDateRequirement),
+  createParser(ORDINAL_DAY, readOrdinalDay),
+  createParser(WEEKDAY_AND_DAY, readWeekdayAndDay),
 ];

@@ -1,3 +1,5 @@
+import { Meridiem } from "chrono-node/en";
+
 /** Result tags that name the context in which a phrase counts as a deadline. */
 export const Requires = {
   NOTHING: "requires/nothing",
@@ -12,6 +14,11 @@ export const Requires = {
 
 /** The tag of a phrase that says more than the deadline stores, such as a date range. */
 export const KEEP_IN_TITLE = "keepInTitle";
+
+/** Returns components with a certain meridiem, which marks `hour` as a 24-hour value. */
+export function createExactTime(hour, minute) {
+  return { hour, minute, meridiem: hour < 12 ? Meridiem.AM : Meridiem.PM };
+}
 
 /**
  * Returns a chrono parser for the case-insensitive pattern `source`.

@@ -1,15 +1,13 @@
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { lightFormat } from "date-fns/lightFormat";
 import { set } from "date-fns/set";
 
+import { toDateString } from "../../dates";
 import { getOccurrenceOnOrAfter } from "../../recurrence/getOccurrenceOnOrAfter";
 import { createRecurrenceRule } from "../../recurrence/rule";
 
 // Without "am" or "pm", hours up to this one are in the afternoon or evening.
 const LAST_IMPLIED_PM_HOUR = 7;
-
-const formatDate = (date) => lightFormat(date, "yyyy-MM-dd");
 
 function getHour({ start }, phrase, hasDate, now) {
   const hour = start.get("hour");
@@ -88,9 +86,9 @@ export function resolveDeadline(
     ? getWeekdayAlternative(date, dateComponents.get("weekday"), now)
     : null;
   return {
-    deadline: formatDate(date) + timeSuffix,
+    deadline: toDateString(date) + timeSuffix,
     alternativeDeadline:
-      alternativeDate && formatDate(alternativeDate) + timeSuffix,
+      alternativeDate && toDateString(alternativeDate) + timeSuffix,
     recurrenceRule,
   };
 }

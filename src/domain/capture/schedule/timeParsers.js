@@ -1,8 +1,8 @@
-import { Meridiem, parse } from "chrono-node/en";
+import { parse } from "chrono-node/en";
 
 import { splitWords } from "../strings";
 import { AMOUNT_VERBS } from "../words/dates";
-import { createParser, Requires } from "./createParser";
+import { createExactTime, createParser, Requires } from "./createParser";
 import {
   addDuration,
   COUNT,
@@ -28,10 +28,19 @@ const SPOKEN_MINUTES = {
   "half past": 30,
 };
 
-/** Returns components with a certain meridiem, which marks `hour` as a 24-hour value. */
-function createExactTime(hour, minute) {
-  return { hour, minute, meridiem: hour < 12 ? Meridiem.AM : Meridiem.PM };
-}
+const OPTIONAL_SPOKEN_MINUTE = "(?: (fifteen|thirty|forty five))?";
+const NO_TIME_SUFFIX = `(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`;
+// After a distance, a duration is a goal: "run 5k in 30 minutes".
+const NOT_AFTER_DISTANCE = "(?<!(?:\\d ?km?|miles?|marathon|laps) )";
+
+const MERIDIEM_TIME = `(${HOUR_12})(?:[:.](${MINUTE})(?::00)?)? ?(${MERIDIEM}|(?<! )[ap])`;
+const MERIDIEM_RANGE = `${RANGE_START}${CLOCK_12} ?${MERIDIEM}`;
+const SPOKEN_MERIDIEM_TIME = `(${NUMBER_WORD})${OPTIONAL_SPOKEN_MINUTE} (${MERIDIEM})`;
+const COLON_TIME = `(${HOUR_24}):(${MINUTE})(?::00)?(?: ?[-–] ?${HOUR_24}:${MINUTE})?`;
+const DOTTED_TIME = `at (${HOUR_24})\\.(${MINUTE})${NO_TIME_SUFFIX}`;
+const BARE_HOUR = `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})${OPTIONAL_SPOKEN_MINUTE}${NO_TIME_SUFFIX}`;
+const DURATION = `${NOT_AFTER_DISTANCE}(?:in|within) ((?:${COUNT}|half an) (?:hour|hr|minute|min)s?)`;
+const VAGUE_TIME = `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime|eve`;
 
 function createMeridiemTime(hour, minute, meridiemText) {
   return createExactTime(
@@ -66,63 +75,62 @@ function readBareHour(match) {
   };
 }
 
-export const timeParsers = [
+function readMeridiemTime([, hour, minute = 0, meridiem]) {
   // Alone, "5p" is a coin and "4a" a room.
-  createParser(
-    `(${HOUR_12})(?::(${MINUTE}))?([ap])(?!\\.m)`,
-    ([, hour, minute = 0, meridiem]) => ({
-      requires: Requires.ADJACENT_PHRASE,
-      ...createMeridiemTime(Number(hour), Number(minute), meridiem),
-    }),
-  ),
-  createParser(
-    `(${HOUR_12})(?:[:.](${MINUTE})(?::00)?)? ?(${MERIDIEM})`,
-    ([, hour, minute = 0, meridiem]) => ({
-      requires: Requires.NOTHING,
-      ...createMeridiemTime(Number(hour), Number(minute), meridiem),
-    }),
-  ),
-  // chrono infers the meridiem of a range's start: "11-1pm".
-  createParser(`${RANGE_START}${CLOCK_12} ?${MERIDIEM}`, ([text], { now }) => {
-    const start = parse(text, now)[0]?.start;
-    return (
-      start && {
-        requires: Requires.NOTHING,
-        ...createExactTime(start.get("hour"), start.get("minute")),
-      }
-    );
-  }),
-  createParser(
-    `(${NUMBER_WORD})(?: (fifteen|thirty|forty five))? (${MERIDIEM})`,
-    ([, hourText, minuteText, meridiem]) => {
-      const { hour, minute } = readSpokenTime(hourText, minuteText);
+  const requires =
+    meridiem.length === 1 ? Requires.ADJACENT_PHRASE : Requires.NOTHING;
+  return {
+    requires,
+    ...createMeridiemTime(Number(hour), Number(minute), meridiem),
+  };
+}
 
-      return {
-        requires: Requires.NOTHING,
-        ...createMeridiemTime(hour, minute, meridiem),
-      };
-    },
-  ),
-  createParser(
-    `(${HOUR_24})[:h](${MINUTE})(?::00)?(?: ?[-–] ?${HOUR_24}:${MINUTE})?`,
-    ([, hour, minute]) => ({
-      // "John 3:16" is a citation; appointments start on multiples of 5 minutes.
-      requires: minute % 5 === 0 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION,
-      ...readClockTime(hour, minute),
-    }),
-  ),
-  createParser(
-    `at (${HOUR_24})\\.(${MINUTE})(?! ?${MERIDIEM})`,
-    ([, hour, minute]) => ({
-      requires:
-        minute % 15 === 0 ? Requires.CLAUSE_END : Requires.ADJACENT_PHRASE,
-      ...readClockTime(hour, minute),
-    }),
-  ),
-  createParser(
-    `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})(?: (fifteen|thirty|forty five))?(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`,
-    readBareHour,
-  ),
+/** chrono infers the meridiem of the range's start: "11-1pm". */
+function readMeridiemRange([text], { now }) {
+  const start = parse(text, now)[0]?.start;
+  return (
+    start && {
+      requires: Requires.NOTHING,
+      ...createExactTime(start.get("hour"), start.get("minute")),
+    }
+  );
+}
+
+function readSpokenMeridiemTime([, hourText, minuteText, meridiem]) {
+  const { hour, minute } = readSpokenTime(hourText, minuteText);
+  return {
+    requires: Requires.NOTHING,
+    ...createMeridiemTime(hour, minute, meridiem),
+  };
+}
+
+function readDuration([, duration], { now }) {
+  const date = addDuration(now, duration);
+  return (
+    date && {
+      requires: Requires.CLAUSE_END,
+      date,
+      ...createExactTime(date.getHours(), date.getMinutes()),
+    }
+  );
+}
+
+export const timeParsers = [
+  createParser(MERIDIEM_TIME, readMeridiemTime),
+  createParser(MERIDIEM_RANGE, readMeridiemRange),
+  createParser(SPOKEN_MERIDIEM_TIME, readSpokenMeridiemTime),
+  createParser(BARE_HOUR, readBareHour),
+  createParser(DURATION, readDuration),
+  createParser(COLON_TIME, ([, hour, minute]) => ({
+    // "John 3:16" is a citation; appointments start on multiples of 5 minutes.
+    requires: minute % 5 === 0 ? Requires.CLAUSE_EDGE : Requires.PREPOSITION,
+    ...readClockTime(hour, minute),
+  })),
+  createParser(DOTTED_TIME, ([, hour, minute]) => ({
+    requires:
+      minute % 15 === 0 ? Requires.CLAUSE_END : Requires.ADJACENT_PHRASE,
+    ...readClockTime(hour, minute),
+  })),
   createParser(`(${SPOKEN_HOUR}) o['’]?clock`, ([, hour]) => ({
     requires: Requires.CLAUSE_END,
     ...readSpokenTime(hour),
@@ -143,22 +151,5 @@ export const timeParsers = [
     requires: Requires.PREPOSITION,
     ...createExactTime(23, 59),
   })),
-  createParser(
-    `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime|eve`,
-    () => ({ requires: Requires.ADJACENT_PHRASE }),
-  ),
-  // After a distance, the duration is a goal: "run 5k in 30 minutes".
-  createParser(
-    `(?<!(?:\\d ?km?|miles?|marathon|laps) )(?:in|within) ((?:${COUNT}|half an) (?:hour|hr|minute|min)s?)`,
-    ([, duration], { now }) => {
-      const date = addDuration(now, duration);
-      return (
-        date && {
-          requires: Requires.CLAUSE_END,
-          date,
-          ...createExactTime(date.getHours(), date.getMinutes()),
-        }
-      );
-    },
-  ),
+  createParser(VAGUE_TIME, () => ({ requires: Requires.ADJACENT_PHRASE })),
 ];

@@ -3,10 +3,8 @@ import { parseISO } from "date-fns/parseISO";
 
 import { normalizeSearchText } from "../../text";
 import { Zone } from "../../zones";
-import {
-  createFingerprint,
-  getSourceWordings,
-} from "../duplicates/fingerprint";
+import { createFingerprint } from "../duplicates/fingerprint";
+import { getSourceWordings } from "../duplicates/sourceFingerprint";
 import { capitalize } from "../strings";
 import { WEEKDAY_SPELLINGS } from "../words/dates";
 import { createAlternation } from "../words/wordList";
