@@ -38,8 +38,8 @@ export function RemindersScreen() {
                 tone={isActive ? "success" : undefined}
               />
             }
-            label="Deadline reminders"
-            description="One nudge for each task"
+            label="Remind me"
+            description="Before deadlines"
             isChecked={isEnabled}
             onChange={(isChecked) => setRemindersEnabled(app, isChecked)}
           />

@@ -17,7 +17,6 @@ export function EmptyFilter() {
         message={`No task on your Board is tagged “${tag.name}”.`}
       >
         <Button
-          variant="secondary"
           label="Show all tasks"
           onPress={() => setTagFilter(app, null)}
         />

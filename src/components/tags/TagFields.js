@@ -44,7 +44,7 @@ export function TagFields({ control, otherTags, autoFocus }) {
           validate: (text) => validateAliases(parseAliases(text), otherTags),
         }}
         label="Also written as"
-        placeholder="Other names, with commas between"
+        placeholder="Separate with commas"
         hint="A brain dump line with any of these names gets this tag."
         autoCapitalize="none"
         returnKeyType="done"
