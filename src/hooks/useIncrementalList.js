@@ -1,12 +1,11 @@
 import { startTransition, useEffect, useState } from "react";
 
-const INITIAL_COUNT = 6;
 const BATCH_SIZE = 12;
 const BATCH_DELAY_MS = 50;
 
-/** Returns a prefix of `items` that grows in batches, so that the first frame has few rows to render. */
-export function useIncrementalList(items) {
-  const [count, setCount] = useState(INITIAL_COUNT);
+/** Returns a prefix of `items` that grows in batches, so that no render mounts many rows. */
+export function useIncrementalList(items, initialCount) {
+  const [count, setCount] = useState(initialCount);
   // One batch of spare capacity lets added items appear without a delay.
   const isComplete = count >= items.length + BATCH_SIZE;
 

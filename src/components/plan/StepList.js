@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { Fragment, memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -13,6 +13,8 @@ import { deleteStep, moveStep, setStepDone } from "../../store/stepActions";
 import { SwipeableRow } from "../common/SwipeableRow";
 import { StepRow } from "./StepRow";
 import { useStyles } from "./StepList.styles";
+
+const FIRST_FRAME_STEP_COUNT = 8;
 
 // The drag cancels the press, so the haptic long press has to end first.
 const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 50;
@@ -51,10 +53,9 @@ const EditableStep = memo(function EditableStep({
   );
 });
 
-/** Steps that can be ticked, swiped away and dragged. A tap calls the stable `onEdit(stepId)`. */
-export function StepList({ steps, onEdit }) {
+function GestureStepList({ steps, onEdit }) {
   const app = useApp();
-  const renderedSteps = useIncrementalList(steps);
+  const renderedSteps = useIncrementalList(steps, FIRST_FRAME_STEP_COUNT);
   const { gesture, drag, setRowHeight } = useDragReorder(
     renderedSteps.map((step) => step.id),
     (fromIndex, toIndex) => moveStep(app, steps[fromIndex], toIndex),
@@ -79,4 +80,24 @@ export function StepList({ steps, onEdit }) {
       </View>
     </GestureDetector>
   );
+}
+
+/** Steps that can be ticked, swiped away and dragged. A tap calls the stable `onEdit(stepId)`. */
+export function StepList({ steps, onEdit }) {
+  const styles = useStyles();
+  const app = useApp();
+  // Gesture handlers are most of a row's mount time, so the first frame has none.
+  const isFirstFrame = useDeferredValue(false, true);
+
+  if (!isFirstFrame) return <GestureStepList steps={steps} onEdit={onEdit} />;
+  return steps.slice(0, FIRST_FRAME_STEP_COUNT).map((step) => (
+    <Fragment key={step.id}>
+      <StepRow
+        step={step}
+        onToggle={(value) => setStepDone(app, step.id, value)}
+        onPress={() => onEdit(step.id)}
+      />
+      <View style={styles.divider} />
+    </Fragment>
+  ));
 }

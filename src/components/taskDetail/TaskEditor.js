@@ -1,17 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useApp } from "../../hooks/useApp";
 import { usePlanGeneration } from "../../hooks/usePlanGeneration";
 import { usePlanAllowanceCheck } from "../../hooks/usePlanRequest";
 import { deleteTask } from "../../store/binActions";
 import { setTaskDone, updateTask } from "../../store/taskActions";
-import { spacing } from "../../theme";
 import { NavigationHeader } from "../common/Headers";
 import { IconButton } from "../common/IconButton";
 import { MenuSheet } from "../common/MenuSheet";
-import { ScreenFooter } from "../common/Screen";
 import { DeferSheet } from "../later/DeferSheet";
 import { PlanSection } from "../plan/PlanSection";
 import { RevisionSheet } from "../plan/RevisionSheet";
@@ -19,6 +15,7 @@ import { DelegateSheet } from "../task/DelegateSheet";
 import { ParkedNote } from "../task/ParkedNote";
 import { TaskSuggestions } from "../task/TaskSuggestions";
 import { ZonePicker } from "../task/ZonePicker";
+import { KeyboardAwareBody } from "./KeyboardAwareBody";
 import { TaskFooter } from "./TaskFooter";
 import { TaskProperties, TaskSchedule } from "./TaskProperties";
 import { TaskStatusNotice } from "./TaskStatusNotice";
@@ -33,7 +30,6 @@ export function TaskEditor({ task }) {
   const scrollRef = useRef(null);
   const planOffsetRef = useRef(0);
   const addStepInputRef = useRef(null);
-  const [footerHeight, setFooterHeight] = useState(0);
   const [sheetName, setSheetName] = useState(null);
   const checkAllowance = usePlanAllowanceCheck();
   const generation = usePlanGeneration(task.id, {
@@ -95,15 +91,14 @@ export function TaskEditor({ task }) {
           onPress={() => setSheetName("menu")}
         />
       </NavigationHeader>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-        // Each added step moves the focused input down.
-        onContentSizeChange={() =>
-          scrollRef.current?.assureFocusedInputVisible()
+      <KeyboardAwareBody
+        scrollRef={scrollRef}
+        footer={
+          <TaskFooter
+            task={task}
+            generation={generation}
+            onRevise={openRevisionSheet}
+          />
         }
       >
         <TitleField task={task} />
@@ -125,18 +120,7 @@ export function TaskEditor({ task }) {
           }}
         />
         {!task.isDone && <TaskSchedule task={task} />}
-      </KeyboardAwareScrollView>
-      <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      >
-        <ScreenFooter>
-          <TaskFooter
-            task={task}
-            generation={generation}
-            onRevise={openRevisionSheet}
-          />
-        </ScreenFooter>
-      </View>
+      </KeyboardAwareBody>
       {sheetName === "menu" && (
         <MenuSheet title={task.title} items={menuItems} onClose={closeSheet} />
       )}

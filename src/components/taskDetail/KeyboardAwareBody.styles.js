@@ -1,0 +1,10 @@
+import { createThemedStyles } from "../../hooks/useTheme";
+import { spacing } from "../../theme";
+
+export const useStyles = createThemedStyles(() => ({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+}));
