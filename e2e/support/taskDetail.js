@@ -1,0 +1,70 @@
+import { ZONE_LABELS } from "../../src/domain/zones";
+import { getTaskCard, openApp, openTab, seedTasks } from "./app";
+
+const LONG_PRESS_MS = 800;
+const SWIPE_DISTANCE = 140;
+
+/** Starts the app with `task` and shows its zone. Returns the task's id. */
+export async function openBoardWithTask(page, task, options) {
+  const { zone = 1 } = task;
+  await openApp(page, options);
+  const [taskId] = await seedTasks(page, [{ ...task, zone }]);
+  await openTab(page, ZONE_LABELS[zone].shortName);
+  return taskId;
+}
+
+/** Starts the app with `task` and opens it from its card. Returns the task's id. */
+export async function openNewTask(page, task, options) {
+  const taskId = await openBoardWithTask(page, task, options);
+  await getTaskCard(page, task.title).tap();
+  return taskId;
+}
+
+/** Opens Task Detail as a reminder does. */
+export function navigateToTask(page, taskId) {
+  return page.evaluate(
+    (id) =>
+      globalThis.quadrille.navigation.navigate("TaskDetail", { taskId: id }),
+    taskId,
+  );
+}
+
+export function getField(page, name) {
+  return page.getByRole("textbox", { name, exact: true });
+}
+
+export function getSteps(page) {
+  return page.getByTestId("step").getByRole("button", { name: /^Edit / });
+}
+
+export function getStepCheckbox(page, name) {
+  return page.getByTestId("step").getByRole("checkbox", { name });
+}
+
+async function getCenter(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Uses the mouse, because a browser turns a vertical touch movement into scrolling. */
+export async function longPressAndDrag(page, locator, offsetY) {
+  const { x, y } = await getCenter(locator);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(x, y + offsetY, { steps: 10 });
+  await page.mouse.up();
+}
+
+export async function swipeLeft(page, locator) {
+  const { x, y } = await getCenter(locator);
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+  await dispatchTouch("touchStart", [{ x, y }]);
+  for (let distance = 20; distance <= SWIPE_DISTANCE; distance += 20)
+    await dispatchTouch("touchMove", [{ x: x - distance, y }]);
+  await dispatchTouch("touchEnd", []);
+}
