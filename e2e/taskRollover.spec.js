@@ -2,17 +2,15 @@ import { getTaskCard, openTab, tapButton } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { queueProviderResponse } from "./support/provider";
 import { getField, getSteps, openBoardWithTask } from "./support/taskDetail";
+import { wrapUpWeek } from "./support/weeks";
 
 const TITLE = "Write the pricing page";
 const PLAN = { steps: [{ text: "List the tiers" }] };
 
 test.beforeEach(async ({ page }) => {
   await openBoardWithTask(page, { title: TITLE, zone: 2 });
-  for (let weekIndex = 0; weekIndex < 2; weekIndex += 1) {
-    await tapButton(page, "Wrap up");
-    await tapButton(page, /^Confirm/);
-    await tapButton(page, "Go to my board");
-  }
+  await wrapUpWeek(page);
+  await wrapUpWeek(page);
   await expect(getTaskCard(page, TITLE)).toContainText("Rolled over 2×");
 });
 

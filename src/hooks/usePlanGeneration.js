@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { generatePlan } from "../store/planActions";
+import { showToast } from "../store/toastStore";
 import { useApp } from "./useApp";
 import { usePlanAllowanceCheck, usePlanRequest } from "./usePlanRequest";
 
@@ -26,9 +27,16 @@ export function usePlanGeneration(taskId, { onGenerated, onManualPlan }) {
     });
   }
 
+  function startManualPlan() {
+    resetRequest();
+    onManualPlan();
+  }
+
   const handleBreakDown = useEffectEvent(async () => {
     navigation.setParams({ shouldBreakDown: undefined });
-    if ((await startGeneration()) === "offline") onManualPlan();
+    if ((await startGeneration()) !== "offline") return;
+    showToast(app, "You’re offline. What’s the smallest first step?");
+    startManualPlan();
   });
 
   useEffect(() => {
@@ -37,11 +45,6 @@ export function usePlanGeneration(taskId, { onGenerated, onManualPlan }) {
 
   function dismissFailure() {
     if (failure) resetRequest();
-  }
-
-  function startManualPlan() {
-    resetRequest();
-    onManualPlan();
   }
 
   return {

@@ -110,7 +110,6 @@ export function StepSheet({ steps, index, onClose }) {
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={saveAndClose}
-        style={styles.textInput}
       />
       <View style={styles.estimate}>
         <TextField

@@ -2,7 +2,6 @@ import { createThemedStyles } from "../../hooks/useTheme";
 import { sizes, spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
-  textInput: { minHeight: sizes.button, paddingVertical: 14 },
   estimate: { gap: spacing.xs },
   choices: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

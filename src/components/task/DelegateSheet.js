@@ -7,6 +7,7 @@ import { getTextDraft, setTextDraft } from "../../store/textDrafts";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 
 const FIRST_DELEGATION_HINT = `It moves to ${ZONE_LABELS[Zone.DEMANDS].name}, with their name on it. Quadrille doesn’t contact them.`;
@@ -50,12 +51,10 @@ export function DelegateSheet({ task, onClose }) {
   );
 
   return (
-    <Sheet
-      title="Delegate"
-      description={task.title}
-      footer={footer}
-      onClose={onClose}
-    >
+    <Sheet title="Delegate" footer={footer} onClose={onClose}>
+      <Text color="secondaryText" numberOfLines={1}>
+        {task.title}
+      </Text>
       <TextField
         control={control}
         name="name"

@@ -18,6 +18,7 @@ export function MissingTask({ taskId }) {
   );
   const { data: task, error } = useDatabaseQuery(findTask, QUERY_KINDS);
 
+  if (error) throw error;
   return (
     <>
       <NavigationHeader />
@@ -40,7 +41,7 @@ export function MissingTask({ taskId }) {
             />
           </EmptyState>
         )}
-        {(task === null || Boolean(error)) && (
+        {task === null && (
           <EmptyState
             icon="file"
             title="This task is no longer here"

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { areAllStepsDone } from "../../domain/tasks";
 import { useApp } from "../../hooks/useApp";
 import { setTaskDone } from "../../store/taskActions";
@@ -9,11 +10,14 @@ import { Notice } from "../common/Notice";
 import { RequestFailure } from "../plan/RequestFailure";
 import { RequestProgress } from "../plan/RequestProgress";
 import { RemainingUsesNote } from "../premium/RemainingUsesNote";
+import { useStyles } from "./TaskFooter.styles";
 
 /** The next actions for `task`. `generation` is the result of `usePlanGeneration`. */
 export function TaskFooter({ task, generation, onRevise }) {
+  const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function openFocus() {
     // The blur saves the field that is being edited.
@@ -21,6 +25,15 @@ export function TaskFooter({ task, generation, onRevise }) {
     navigation.navigate("Focus", { taskId: task.id });
   }
 
+  // One row leaves room for the input on a small phone, and Return cannot end a multiline note.
+  if (isKeyboardVisible)
+    return (
+      <Button
+        variant="secondary"
+        label="Done typing"
+        onPress={() => Keyboard.dismiss()}
+      />
+    );
   if (generation.isLoading)
     return (
       <RequestProgress
@@ -47,7 +60,12 @@ export function TaskFooter({ task, generation, onRevise }) {
     );
 
   const reviseButton = (
-    <Button variant="secondary" label="Something changed" onPress={onRevise} />
+    <Button
+      variant="secondary"
+      label="Something changed"
+      style={styles.longLabelButton}
+      onPress={onRevise}
+    />
   );
   const focusButton = (
     <Button icon="target" label="Focus" onPress={openFocus} />
