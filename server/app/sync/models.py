@@ -1,18 +1,29 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, Text, func
+from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, Text, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.auth.models import Account
 from app.database import Base
+
+# True for every row. Only a query that repeats it can use the revision index, which PostgreSQL
+# would otherwise scan for lookups by id in an account that its statistics do not know yet.
+REVISION_INDEX_CONDITION = text("revision > 0")
 
 
 class StoredRecord(Base):
     """The latest version of one synced record."""
 
     __tablename__ = "records"
-    __table_args__ = (Index("ix_records_revision", "account_id", "revision"),)
+    __table_args__ = (
+        Index(
+            "ix_records_revision",
+            "account_id",
+            "revision",
+            postgresql_where=REVISION_INDEX_CONDITION,
+        ),
+    )
 
     account_id: Mapped[UUID] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE", onupdate="CASCADE"), primary_key=True

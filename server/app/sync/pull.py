@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.auth.accounts import get_account_revision
 from app.body_limit import MEGABYTE
-from app.sync.models import StoredRecord
+from app.sync.models import REVISION_INDEX_CONDITION, StoredRecord
 from app.sync.schemas import MAX_RECORDS_PER_REQUEST
 
 # A page ends with the record that reaches this size, so even a larger week is delivered.
@@ -23,6 +23,7 @@ async def read_page(engine: AsyncEngine, account_id: UUID, since: int) -> str:
     candidates = (
         select(StoredRecord, byte_offset.label("byte_offset"))
         .where(StoredRecord.account_id == account_id, StoredRecord.revision > since)
+        .where(REVISION_INDEX_CONDITION)
         .order_by(StoredRecord.revision)
         .limit(MAX_RECORDS_PER_REQUEST)
         .subquery()

@@ -24,10 +24,11 @@ RECEIPT_LIFETIME = timedelta(days=30)
 
 # Each statement takes the whole batch as one JSON parameter; a parameter per value is far slower.
 SELECT_STORED_ROWS = text("""
-    SELECT kind, id, revision, updated_at, is_purged
-    FROM jsonb_to_recordset(:keys) AS pushed (kind text, id text)
-    JOIN records USING (kind, id)
-    WHERE account_id = :account_id
+    SELECT stored.* FROM jsonb_to_recordset(:keys) AS pushed (kind text, id text), LATERAL (
+        SELECT kind, id, revision, updated_at, is_purged FROM records
+        WHERE (account_id, kind, id) = (:account_id, pushed.kind, pushed.id)
+        LIMIT 1 -- Keeps this one index lookup per key; a join may read the whole account.
+    ) AS stored
 """)
 
 UPSERT_ROWS = text("""

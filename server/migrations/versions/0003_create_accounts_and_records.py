@@ -43,7 +43,12 @@ def upgrade() -> None:
         sa.Column("is_purged", sa.Boolean, nullable=False),
         sa.Column("task_id", sa.Text),
     )
-    op.create_index("ix_records_revision", "records", ["account_id", "revision"])
+    op.create_index(
+        "ix_records_revision",
+        "records",
+        ["account_id", "revision"],
+        postgresql_where=sa.text("revision > 0"),
+    )
 
 
 def downgrade() -> None:
