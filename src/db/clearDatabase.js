@@ -1,3 +1,5 @@
+import { RECORD_KINDS } from "../domain/records";
+
 /** Deletes the rows of every table, and their copies in the write-ahead log. */
 export async function clearDatabase(database) {
   await database.write(async (transaction) => {
@@ -6,6 +8,7 @@ export async function clearDatabase(database) {
     );
     for (const { name } of tables)
       await transaction.runAsync(`DELETE FROM "${name}"`);
+    RECORD_KINDS.forEach((kind) => transaction.changes.kinds.add(kind));
   });
   // A checkpoint cannot run inside a transaction.
   await database.read((connection) =>

@@ -10,6 +10,7 @@ import {
   throwNetworkError,
 } from "../../../dev/testing/syncDevices";
 import { waitForState } from "../../../dev/testing/waitForState";
+import { RECORD_KINDS } from "../../domain/records";
 import { deleteAllData, deleteCloudData } from "../deleteDataActions";
 import { getTextDraft, setTextDraft } from "../textDrafts";
 
@@ -81,6 +82,16 @@ describe("deleteAllData", () => {
     await deleteAllData(device);
 
     expect(getTaskTitles(device)).toEqual([]);
+  });
+
+  test("reports every kind as changed, so that open screens reload", async () => {
+    const app = await createTestApp();
+    const listener = jest.fn();
+    app.database.addCommitListener(({ kinds }) => listener([...kinds]));
+
+    await deleteAllData(app);
+
+    expect(listener).toHaveBeenCalledWith(RECORD_KINDS);
   });
 
   test("deletes the photos", async () => {
