@@ -27,6 +27,7 @@ async function loadUsages({ services, stores }, connection) {
   stores.premium.setState({ usages });
 }
 
+/** Without a stored cache the current values stay, so deleting all data does not revoke Premium. */
 export function loadPremium(app) {
   return app.database.read(async (connection) => {
     app.stores.premium.setState({

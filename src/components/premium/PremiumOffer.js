@@ -75,7 +75,8 @@ function PrimaryAction({ paywall }) {
 export function PremiumOffer({ paywall, feature }) {
   const { status, expiresAt } = useEntitlement();
   const isLimited = useHasLimits();
-  const limitNotice = feature ? <LimitNotice feature={feature} /> : null;
+  const limitNotice =
+    isLimited && feature ? <LimitNotice feature={feature} /> : null;
 
   return (
     <>

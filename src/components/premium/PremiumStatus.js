@@ -53,7 +53,7 @@ export function PremiumNotOnSale({ feature }) {
   const isLimited = useHasLimits();
   return (
     <StatusPage>
-      <LimitNotice feature={feature} />
+      {isLimited && <LimitNotice feature={feature} />}
       <InfoCard
         tone="highlight"
         icon="gift"

@@ -4,6 +4,7 @@ import {
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
 import { FREE_ENTITLEMENT } from "../../domain/billing";
+import { deleteAllData } from "../deleteDataActions";
 import { refreshPremium } from "../premiumStore";
 import { purchasePlan } from "../purchaseActions";
 
@@ -43,6 +44,15 @@ test("the stored entitlement applies while the app store is unreachable", async 
   await refreshPremium(restartedApp);
 
   expect(getPremiumState(restartedApp).entitlement.plan).toBe("lifetime");
+});
+
+test("deleting all data does not revoke Premium", async () => {
+  const app = await createTestApp();
+  await purchasePlan(app, "lifetime");
+
+  await deleteAllData(app);
+
+  expect(getPremiumState(app).entitlement.plan).toBe("lifetime");
 });
 
 test("a refund takes effect when the app enters the foreground", async () => {
