@@ -42,7 +42,8 @@ export function RestoreSheet({ backup, isRestoring, onRestore, onClose }) {
           message={describeOmittedRecords(backup.invalidPaths)}
         />
       )}
-      <RowGroup>
+      {/* Focusable, so that a hardware keyboard can scroll the sheet. */}
+      <RowGroup tabIndex={0}>
         {CONTENT_ROWS.map(({ countName, icon, label }) => (
           <Row
             key={countName}
@@ -53,7 +54,7 @@ export function RestoreSheet({ backup, isRestoring, onRestore, onClose }) {
         ))}
       </RowGroup>
       <Text variant="caption" color="secondaryText" isCentered>
-        Anything you’ve added or changed since then stays as it is.
+        Your newer changes stay as they are.
       </Text>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { formatLongDate } from "../../domain/instantFormats";
 import { useApp, useAppStore } from "../../hooks/useApp";
+import { useLayout } from "../../hooks/useLayout";
 import { useEntitlement, useHasLimits } from "../../hooks/usePremium";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
@@ -75,8 +76,19 @@ function PrimaryAction({ paywall }) {
 export function PremiumOffer({ paywall, feature }) {
   const { status, expiresAt } = useEntitlement();
   const isLimited = useHasLimits();
+  const { isCompact } = useLayout();
   const limitNotice =
     isLimited && feature ? <LimitNotice feature={feature} /> : null;
+  // With large text, a footer with both buttons would leave no room for the plans.
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label="Restore purchases"
+      isLoading={paywall.pendingAction === "restore"}
+      isDisabled={paywall.pendingAction === "purchase"}
+      onPress={paywall.startRestore}
+    />
+  );
 
   return (
     <>
@@ -95,17 +107,12 @@ export function PremiumOffer({ paywall, feature }) {
             ? "Sorting and the weekly system stay free."
             : "For now, the free plan has no limits either."}
         </Text>
+        {isCompact && restoreButton}
       </PaywallBody>
-      <ScreenFooter hasDivider={false}>
+      <ScreenFooter hasDivider={isCompact}>
         <OutcomeNotice outcome={paywall.outcome} />
         <PrimaryAction paywall={paywall} />
-        <Button
-          variant="plain"
-          label="Restore purchases"
-          isLoading={paywall.pendingAction === "restore"}
-          isDisabled={paywall.pendingAction === "purchase"}
-          onPress={paywall.startRestore}
-        />
+        {!isCompact && restoreButton}
       </ScreenFooter>
     </>
   );
