@@ -216,8 +216,10 @@ test.describe("backup", () => {
     await getSettingsRow(page, "Delete all data").tap();
     await page.getByRole("textbox", { name: "Type DELETE" }).fill("DELETE");
     await tapButton(page, "Delete everything");
+    await page.getByText("All data deleted").waitFor();
+    await restartApp(page);
 
-    await getSettingsRow(page, "Back up and restore").tap();
+    await openSettingsRow(page, "Back up and restore");
     await chooseBackup(page, backupText);
     await tapButton(page, "Restore");
     await tapButton(page, "Backup restored. Open Board");
