@@ -70,6 +70,20 @@ test.describe("with the sample account", () => {
     ).toHaveCount(0);
   });
 
+  test("deleting all data empties a Log that is already open", async ({
+    page,
+  }) => {
+    await expect(getWeekCards(page)).toHaveCount(8);
+
+    await openTab(page, "Settings");
+    await tapButton(page, "Delete all data");
+    await page.getByRole("textbox").fill("DELETE");
+    await tapButton(page, "Delete everything");
+    await openTab(page, "Log");
+
+    await expect(getHeading(page, "Your weeks will live here")).toBeVisible();
+  });
+
   test("Export wins shares this week", async ({ page }) => {
     await tapButton(page, "Export wins");
 
