@@ -17,6 +17,7 @@ import {
   openBoardWithTask,
   openNewTask,
 } from "./support/taskDetail";
+import { wrapUpWeek } from "./support/weeks";
 
 const TASK = { title: "Prepare the meeting" };
 
@@ -237,4 +238,14 @@ test("a link to a missing task leads to the Board", async ({ page }) => {
   await tapButton(page, "Go to the Board");
 
   await expect(page.getByText("A clean page")).toBeVisible();
+});
+
+test("a link to an archived task leads to its week", async ({ page }) => {
+  const taskId = await openBoardWithTask(page, { ...TASK, isDone: true });
+  await wrapUpWeek(page);
+  await navigateToTask(page, taskId);
+
+  await tapButton(page, "Open that week");
+
+  await expect(page.getByRole("heading", { name: TASK.title })).toBeVisible();
 });

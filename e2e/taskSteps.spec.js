@@ -1,12 +1,12 @@
 import { getButton, getTaskCard, tapButton } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { swipeRow } from "./support/swipeRow";
 import {
   getField,
   getStepCheckbox,
   getSteps,
   longPressAndDrag,
   openNewTask,
-  swipeLeft,
 } from "./support/taskDetail";
 
 const TASK = { title: "Prepare the meeting" };
@@ -99,14 +99,14 @@ test("moves a step with the buttons of its sheet", async ({ page }) => {
 test("moves a step by long press and drag", async ({ page }) => {
   await openNewTask(page, PLANNED_TASK);
 
-  await longPressAndDrag(page, getButton(page, "Edit Agenda"), 95);
+  await longPressAndDrag(page, getSteps(page).first(), 95);
 
   await expect(getSteps(page)).toHaveText(["Slides", "Rehearse", "Agenda"]);
 });
 
 test("Undo returns a step that was swiped away", async ({ page }) => {
   await openNewTask(page, PLANNED_TASK);
-  await swipeLeft(page, getButton(page, "Edit Slides"));
+  await swipeRow(getSteps(page).nth(1));
   // Chromium drops a tap that directly follows a fling.
   await page.getByTestId("step").nth(1).getByText("Delete").click();
   await expect(getSteps(page)).toHaveText(["Agenda", "Rehearse"]);

@@ -6,13 +6,13 @@ import {
   tapButton,
 } from "../support/app";
 import { queueProviderResponse } from "../support/provider";
+import { swipeRow } from "../support/swipeRow";
 import {
   getField,
   getStepCheckbox,
   getSteps,
   navigateToTask,
   openNewTask,
-  swipeLeft,
 } from "../support/taskDetail";
 import { expect, saveScreenshots, test } from "./support";
 
@@ -65,7 +65,7 @@ test("Task Detail and its sheets @main", async ({ page }) => {
 
 test("steps", async ({ page }) => {
   await openNewTask(page, { ...TASK, note: null });
-  await swipeLeft(page, getSteps(page).first());
+  await swipeRow(getSteps(page).first());
   await saveScreenshots(page, "task-steps-swipe");
   await getStepCheckbox(page, "Check the totals").tap();
   await getStepCheckbox(page, "Submit and pay").tap();

@@ -2,7 +2,6 @@ import { ZONE_LABELS } from "../../src/domain/zones";
 import { getTaskCard, openApp, openTab, seedTasks } from "./app";
 
 const LONG_PRESS_MS = 800;
-const SWIPE_DISTANCE = 140;
 
 /** Starts the app with `task` and shows its zone. Returns the task's id. */
 export async function openBoardWithTask(page, task, options) {
@@ -41,30 +40,12 @@ export function getStepCheckbox(page, name) {
   return page.getByTestId("step").getByRole("checkbox", { name });
 }
 
-async function getCenter(locator) {
-  await locator.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 /** Uses the mouse, because a browser turns a vertical touch movement into scrolling. */
 export async function longPressAndDrag(page, locator, offsetY) {
-  const { x, y } = await getCenter(locator);
-  await page.mouse.move(x, y);
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
-  await page.mouse.move(x, y + offsetY, { steps: 10 });
+  await page.mouse.move(x + width / 2, y + height / 2 + offsetY, { steps: 10 });
   await page.mouse.up();
-}
-
-export async function swipeLeft(page, locator) {
-  const { x, y } = await getCenter(locator);
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
-
-  await dispatchTouch("touchStart", [{ x, y }]);
-  for (let distance = 20; distance <= SWIPE_DISTANCE; distance += 20)
-    await dispatchTouch("touchMove", [{ x: x - distance, y }]);
-  await dispatchTouch("touchEnd", []);
 }
