@@ -90,7 +90,9 @@ test("edits in Review reach the Board", async ({ page }) => {
   await tapButton(page, "Deadline, None");
   await tapButton(page, "Tomorrow");
   await tapButton(page, "Tags, None");
-  await page.getByRole("textbox", { name: "New tag" }).fill("Research");
+  await page
+    .getByRole("textbox", { name: "Find or create a tag" })
+    .fill("Research");
   await tapButton(page.getByRole("dialog", { name: "Tags" }), "Done");
   await tapButton(page.getByRole("dialog", { name: "Edit task" }), "Done");
   await tapButton(page, "Add to board");
