@@ -35,6 +35,7 @@ function DeadlineRow({ task }) {
         icon="calendar"
         label="Deadline"
         value={value ?? "None"}
+        trailing={deadline ? null : undefined}
         valueColor={isDue && !isDone ? "danger" : "secondaryText"}
         onPress={() => setIsEditing(true)}
       />
@@ -94,6 +95,7 @@ export function TaskProperties({ task, onEditDelegate }) {
           icon="user"
           label="Delegated to"
           value={task.delegatedTo}
+          trailing={null}
           onPress={onEditDelegate}
         />
       )}
