@@ -75,6 +75,7 @@ export const MIGRATIONS = [
     PRIMARY KEY (sequenceNumber, startDate)
   );
   CREATE INDEX weekSummariesByDate ON weekSummaries (startDate, sequenceNumber, doneCount);
+  CREATE INDEX weekSummariesByClosedAt ON weekSummaries (closedAt, nextStartDate);
 
   CREATE TABLE captures (
     id TEXT PRIMARY KEY, kind TEXT NOT NULL, rawText TEXT NOT NULL, photoIds TEXT NOT NULL,

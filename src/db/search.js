@@ -2,6 +2,7 @@ import { normalizeSearchText } from "../domain/text";
 import { JSON_ARRAY_VALUES, selectJson } from "./recordSql";
 import { getTags } from "./tags";
 import { getTasks } from "./tasks";
+import { IS_UNLOCKED_SQL, getLockParameters } from "./weeks";
 
 // instr has no wildcards, so % and _ are plain text. The parameters are a word, twice, and its tag ids.
 const WORD_CONDITION_SQL = `(
@@ -19,14 +20,14 @@ function buildWordParameters(word, tags) {
 
 /**
  * Finds the tasks that contain all normalized `words`, of which there must be at least one. Closed
- * weeks below `minSequenceNumber` are not searched.
+ * weeks up to `lastLockedWeek` are not searched.
  *
  * Returns `{ unarchivedIds, archivedCount, archivedTasks }`. `archivedTasks` are the task views of
  * the `archivedLimit` most recently completed matches, each with the dates of its `week`.
  */
 export async function searchTasks(
   connection,
-  { words, minSequenceNumber, archivedLimit },
+  { words, lastLockedWeek, archivedLimit },
 ) {
   const tags = await getTags(connection);
   // Without NOT INDEXED, SQLite reads every row through tasksByArchivedWeek, which takes twice as long.
@@ -36,7 +37,7 @@ export async function searchTasks(
        SELECT id, archivedWeekId, doneAt FROM tasks NOT INDEXED
        WHERE ${words.map(() => WORD_CONDITION_SQL).join(" AND ")}
          AND purgedAt IS NULL
-         AND ifnull(archivedWeekId, '') NOT IN (SELECT id FROM weeks WHERE sequenceNumber < ?)),
+         AND ifnull(archivedWeekId, '') NOT IN (SELECT id FROM weeks WHERE NOT ${IS_UNLOCKED_SQL})),
      archivedPage AS (
        SELECT * FROM matches WHERE archivedWeekId IS NOT NULL ORDER BY doneAt DESC, id LIMIT ?)
      SELECT json_object(
@@ -48,7 +49,7 @@ export async function searchTasks(
      ) AS json`,
     [
       ...words.flatMap((word) => buildWordParameters(word, tags)),
-      minSequenceNumber,
+      ...getLockParameters(lastLockedWeek),
       archivedLimit,
     ],
   );

@@ -59,11 +59,17 @@ export async function updateDerivedTaskColumns(transaction, taskIds) {
   );
 }
 
-/** Returns `{ sequenceNumber, startDate, nextStartDate }` of the last closed week, or null. */
+/**
+ * Returns `{ closedAt, nextStartDate }` of the latest Wrap-Up, or null. It comes with the
+ * `maxSequenceNumber` and `maxStartDate` of all weeks, which can belong to other weeks once a
+ * restore or a sign-in has combined two histories.
+ */
 export function getLastClosedWeek(connection) {
   return connection.getFirstAsync(
-    `SELECT sequenceNumber, startDate, nextStartDate FROM weekSummaries
-     ORDER BY sequenceNumber DESC, startDate DESC LIMIT 1`,
+    `SELECT closedAt, nextStartDate,
+       (SELECT max(sequenceNumber) FROM weekSummaries) AS maxSequenceNumber,
+       (SELECT max(startDate) FROM weekSummaries) AS maxStartDate
+     FROM weekSummaries ORDER BY closedAt DESC, nextStartDate DESC LIMIT 1`,
     [],
   );
 }

@@ -1,3 +1,4 @@
+import { FREE_CLOSED_WEEK_COUNT } from "../domain/premium";
 import { mergeSnapshots } from "../domain/weeks/snapshot";
 import { getValue, setValue } from "./keyValues";
 import { buildRecordSql, selectJson } from "./recordSql";
@@ -8,6 +9,18 @@ import { buildRecordSql, selectJson } from "./recordSql";
  */
 
 const LOG_TOTALS_KEY = "logTotals";
+
+// Dates come first, because each of two combined histories counts its sequence numbers from 1.
+export const LOG_ORDER_SQL = "ORDER BY startDate DESC, sequenceNumber DESC";
+
+/** Matches the weeks after `lastLockedWeek`. Its parameters are `getLockParameters(lastLockedWeek)`. */
+export const IS_UNLOCKED_SQL = "(startDate, sequenceNumber) > (?, ?)";
+
+export function getLockParameters(lastLockedWeek) {
+  return lastLockedWeek
+    ? [lastLockedWeek.startDate, lastLockedWeek.sequenceNumber]
+    : ["", 0];
+}
 
 async function selectWeekSummaries(connection, clauses, parameters) {
   const rows = await connection.getAllAsync(
@@ -34,21 +47,26 @@ export async function getLog(connection, limit) {
   const totals = await getValue(connection, LOG_TOTALS_KEY);
   const weeks = await selectWeekSummaries(
     connection,
-    "ORDER BY startDate DESC, sequenceNumber DESC LIMIT ?",
+    `${LOG_ORDER_SQL} LIMIT ?`,
     [limit],
   );
   return { weekCount: 0, doneCount: 0, ...totals, weeks };
 }
 
-/** Returns the summaries from `minStartDate` and `minSequenceNumber` on, oldest first. */
-export function getWeekSummaries(
-  connection,
-  { minStartDate, minSequenceNumber },
-) {
+/** Returns `{ startDate, sequenceNumber }` of the newest week that the free plan locks, or null. */
+export function getLastLockedWeek(connection) {
+  return connection.getFirstAsync(
+    `SELECT startDate, sequenceNumber FROM weekSummaries ${LOG_ORDER_SQL} LIMIT 1 OFFSET ?`,
+    [FREE_CLOSED_WEEK_COUNT],
+  );
+}
+
+/** Returns the summaries from `minStartDate` on that follow `lastLockedWeek`, oldest first. */
+export function getWeekSummaries(connection, { minStartDate, lastLockedWeek }) {
   return selectWeekSummaries(
     connection,
-    "WHERE startDate >= ? AND sequenceNumber >= ? ORDER BY startDate, sequenceNumber",
-    [minStartDate, minSequenceNumber],
+    `WHERE startDate >= ? AND ${IS_UNLOCKED_SQL} ORDER BY startDate, sequenceNumber`,
+    [minStartDate, ...getLockParameters(lastLockedWeek)],
   );
 }
 

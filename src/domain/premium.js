@@ -26,7 +26,10 @@ export function countRemainingUses(usages, feature, { today, weekStartsOn }) {
   return Math.max(0, FREE_WEEKLY_USES[feature] - useCount);
 }
 
-/** Returns the lowest `sequenceNumber` of a closed week that the free plan can open. */
-export function getFirstFreeSequenceNumber(openWeek) {
-  return Math.max(1, openWeek.sequenceNumber - FREE_CLOSED_WEEK_COUNT);
+/** Returns whether `week` is `lastLockedWeek`, which may be null, or lies below it in the Log. */
+export function isWeekLocked(week, lastLockedWeek) {
+  if (!lastLockedWeek) return false;
+  return week.startDate === lastLockedWeek.startDate
+    ? week.sequenceNumber <= lastLockedWeek.sequenceNumber
+    : week.startDate < lastLockedWeek.startDate;
 }

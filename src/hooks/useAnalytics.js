@@ -24,10 +24,12 @@ function useOpenWeekSummary() {
 export function useAnalytics(weekCount) {
   const openWeek = useOpenWeekSummary();
   const lastClosedWeek = useAppStore("board", (state) => state.lastClosedWeek);
-  const lastWeek =
-    openWeek.doneCount > 0 || !lastClosedWeek ? openWeek : lastClosedWeek;
+  const lastStartDate =
+    openWeek.doneCount > 0 || !lastClosedWeek
+      ? openWeek.startDate
+      : lastClosedWeek.maxStartDate;
   const { data: closedWeeks, ...query } = useUnlockedWeekSummaries(
-    getRangeStartDate(lastWeek.startDate, weekCount),
+    getRangeStartDate(lastStartDate, weekCount),
   );
 
   const data = useMemo(() => {

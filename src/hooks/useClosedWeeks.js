@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { getClosedWeek, getLog, getWeekSummaries } from "../db/weeks";
 import { FIRST_LOG_PAGE_SIZE, LOG_PAGE_SIZE } from "../domain/weeks/log";
 import { useDatabaseQuery } from "./useDatabaseQuery";
-import { useFirstUnlockedSequenceNumber } from "./usePremium";
+import { useLastLockedWeek } from "./usePremium";
 
 const WEEK_KINDS = ["week"];
 
@@ -29,12 +29,12 @@ export function useClosedWeek(weekId) {
 }
 
 export function useUnlockedWeekSummaries(minStartDate) {
-  const minSequenceNumber = useFirstUnlockedSequenceNumber();
+  const lastLockedWeek = useLastLockedWeek();
   return useDatabaseQuery(
     useCallback(
       (connection) =>
-        getWeekSummaries(connection, { minStartDate, minSequenceNumber }),
-      [minStartDate, minSequenceNumber],
+        getWeekSummaries(connection, { minStartDate, lastLockedWeek }),
+      [minStartDate, lastLockedWeek],
     ),
     WEEK_KINDS,
   );

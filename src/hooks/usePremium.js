@@ -1,7 +1,6 @@
 import {
   countRemainingUses,
   getEntitlementStatus,
-  getFirstFreeSequenceNumber,
   hasLimits,
 } from "../domain/premium";
 import { useAppStore } from "./useApp";
@@ -29,9 +28,12 @@ export function useRemainingUses(feature) {
   return isLimited ? countRemainingUses(usages, feature, calendar) : Infinity;
 }
 
-/** Returns the lowest `sequenceNumber` that the plan can open. Closed weeks below it are locked. */
-export function useFirstUnlockedSequenceNumber() {
+/** Returns the newest closed week that the plan cannot open, or null if it opens all of them. */
+export function useLastLockedWeek() {
   const isLimited = useHasLimits();
-  const { openWeek } = useCalendar();
-  return isLimited ? getFirstFreeSequenceNumber(openWeek) : 1;
+  const lastLockedWeek = useAppStore(
+    "premium",
+    (state) => state.lastLockedWeek,
+  );
+  return isLimited ? lastLockedWeek : null;
 }

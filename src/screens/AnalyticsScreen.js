@@ -8,7 +8,7 @@ import { QueryStatus } from "../components/log/QueryStatus";
 import { DEFAULT_RANGE_WEEK_COUNT } from "../domain/weeks/analytics";
 import { useAnalytics } from "../hooks/useAnalytics";
 import { useAppStore } from "../hooks/useApp";
-import { useFirstUnlockedSequenceNumber } from "../hooks/usePremium";
+import { useLastLockedWeek } from "../hooks/usePremium";
 
 export function AnalyticsScreen({ navigation }) {
   const [weekCount, setWeekCount] = useState(DEFAULT_RANGE_WEEK_COUNT);
@@ -16,7 +16,7 @@ export function AnalyticsScreen({ navigation }) {
   const hasClosedWeeks = useAppStore("board", (state) =>
     Boolean(state.lastClosedWeek),
   );
-  const hasLockedWeeks = useFirstUnlockedSequenceNumber() > 1;
+  const hasLockedWeeks = useLastLockedWeek() !== null;
 
   return (
     <Screen>

@@ -8,12 +8,13 @@ import { Screen, ScreenBody } from "../components/common/Screen";
 import { ClosedBoard } from "../components/log/ClosedBoard";
 import { ClosedTask } from "../components/log/ClosedTask";
 import { QueryStatus } from "../components/log/QueryStatus";
+import { isWeekLocked } from "../domain/premium";
 import { formatWeekDates } from "../domain/weeks/log";
 import { getSnapshotTagsById } from "../domain/weeks/snapshot";
 import { useApp } from "../hooks/useApp";
 import { useCalendar } from "../hooks/useCalendar";
 import { useClosedWeek } from "../hooks/useClosedWeeks";
-import { useFirstUnlockedSequenceNumber } from "../hooks/usePremium";
+import { useLastLockedWeek } from "../hooks/usePremium";
 import { shareClosedWeekWins } from "../store/winsActions";
 
 function MissingWeek() {
@@ -92,7 +93,7 @@ function HeaderButton({ weekId, taskId }) {
 export function ClosedWeekScreen({ route }) {
   const { weekId, taskId } = route.params;
   const calendar = useCalendar();
-  const firstUnlockedSequenceNumber = useFirstUnlockedSequenceNumber();
+  const lastLockedWeek = useLastLockedWeek();
   const query = useClosedWeek(weekId);
   const week = query.data;
 
@@ -104,7 +105,7 @@ export function ClosedWeekScreen({ route }) {
       </Screen>
     );
 
-  const isLocked = week.sequenceNumber < firstUnlockedSequenceNumber;
+  const isLocked = isWeekLocked(week, lastLockedWeek);
   return (
     <Screen isFullWidth={!taskId}>
       <NavigationHeader title={formatWeekDates(week, calendar)}>

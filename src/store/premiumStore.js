@@ -3,6 +3,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { fetchConfig } from "../api/config";
 import { getValue, setValue } from "../db/keyValues";
 import { getUsagesSince } from "../db/usages";
+import { getLastLockedWeek } from "../db/weeks";
 import { FREE_ENTITLEMENT } from "../domain/billing";
 import { addReconnectListener } from "./networkStore";
 import { saveChanges } from "./saveChanges";
@@ -12,12 +13,13 @@ const PREMIUM_KEY = "premium";
 // Covers the current calendar week for every weekStartsOn, also across a DST change.
 const USAGE_WINDOW_MS = 8 * 24 * 60 * 60 * 1000;
 
-/** Caches the server's flag and the app store's entitlement, and mirrors the recent usages. */
+/** Caches the server's flag and the app store's entitlement, and mirrors what the limits count. */
 export function createPremiumStore() {
   return createStore(() => ({
     premiumEnabled: false,
     entitlement: FREE_ENTITLEMENT,
     usages: [],
+    lastLockedWeek: null,
   }));
 }
 
@@ -27,6 +29,12 @@ async function loadUsages({ services, stores }, connection) {
   stores.premium.setState({ usages });
 }
 
+async function loadLastLockedWeek({ stores }, connection) {
+  stores.premium.setState({
+    lastLockedWeek: await getLastLockedWeek(connection),
+  });
+}
+
 /** Without a stored cache the current values stay, so deleting all data does not revoke Premium. */
 export function loadPremium(app) {
   return app.database.read(async (connection) => {
@@ -34,6 +42,7 @@ export function loadPremium(app) {
       ...(await getValue(connection, PREMIUM_KEY)),
     });
     await loadUsages(app, connection);
+    await loadLastLockedWeek(app, connection);
   });
 }
 
@@ -77,6 +86,7 @@ export function startPremiumUpdates(app) {
   const removeFunctions = [
     app.database.addCommitListener(async ({ kinds }, connection) => {
       if (kinds.has("usage")) await loadUsages(app, connection);
+      if (kinds.has("week")) await loadLastLockedWeek(app, connection);
     }),
     app.services.lifecycle.addForegroundListener(() => refreshPremium(app)),
     addReconnectListener(app, () => refreshPremium(app)),

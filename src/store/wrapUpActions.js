@@ -17,11 +17,13 @@ async function writeClosedWeek(app, transaction, sequenceNumber) {
     await getUnarchivedTasks(transaction),
     calendar,
   );
+  const { lastClosedWeek } = app.stores.board.getState();
   const week = {
     id: app.services.createId(),
     ...calendar.openWeek,
     nextStartDate: getNextWeek(calendar).startDate,
-    closedAt: transaction.now,
+    // Later than every known Wrap-Up, even one made under a wrong clock.
+    closedAt: Math.max(transaction.now, (lastClosedWeek?.closedAt ?? 0) + 1),
     snapshot: createSnapshot(tasks, await getTags(transaction)),
   };
   await writeRecords(transaction, "week", [week]);

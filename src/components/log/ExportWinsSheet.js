@@ -1,9 +1,10 @@
 import { formatDateRange } from "../../domain/dateFormats";
+import { isWeekLocked } from "../../domain/premium";
 import { formatCount } from "../../domain/text";
 import { getOpenWeekTitle } from "../../domain/weeks/openWeek";
 import { useApp } from "../../hooks/useApp";
 import { useCalendar } from "../../hooks/useCalendar";
-import { useFirstUnlockedSequenceNumber } from "../../hooks/usePremium";
+import { useLastLockedWeek } from "../../hooks/usePremium";
 import { useBoardTasks } from "../../hooks/useTasks";
 import {
   shareClosedWeekWins,
@@ -23,9 +24,9 @@ export function ExportWinsSheet({ closedWeeks, onClose }) {
   const openWeekDoneCount = useBoardTasks().filter(
     (task) => task.isDone,
   ).length;
-  const firstUnlockedSequenceNumber = useFirstUnlockedSequenceNumber();
+  const lastLockedWeek = useLastLockedWeek();
   const unlockedWeeks = closedWeeks.filter(
-    (week) => week.sequenceNumber >= firstUnlockedSequenceNumber,
+    (week) => !isWeekLocked(week, lastLockedWeek),
   );
   const shareIcon = <Icon name="share" size={18} color="secondaryText" />;
 

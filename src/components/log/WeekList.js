@@ -1,8 +1,9 @@
 import { useCallback, useMemo } from "react";
 import { FlatList, View } from "react-native";
+import { isWeekLocked } from "../../domain/premium";
 import { addMonthLabels } from "../../domain/weeks/log";
 import { useCalendar } from "../../hooks/useCalendar";
-import { useFirstUnlockedSequenceNumber } from "../../hooks/usePremium";
+import { useLastLockedWeek } from "../../hooks/usePremium";
 import { useSyncRefreshControl } from "../../hooks/useSyncRefreshControl";
 import { SectionLabel } from "../common/Headers";
 import { EmptyLog } from "./EmptyLog";
@@ -13,7 +14,7 @@ import { useStyles } from "./WeekList.styles";
 export function WeekList({ weeks, ...listProps }) {
   const styles = useStyles();
   const calendar = useCalendar();
-  const firstUnlockedSequenceNumber = useFirstUnlockedSequenceNumber();
+  const lastLockedWeek = useLastLockedWeek();
   const refreshControl = useSyncRefreshControl();
   const labelledWeeks = useMemo(
     () => addMonthLabels(weeks, calendar),
@@ -28,14 +29,14 @@ export function WeekList({ weeks, ...listProps }) {
             <SectionLabel>{week.monthLabel}</SectionLabel>
           </View>
         )}
-        {week.sequenceNumber < firstUnlockedSequenceNumber ? (
+        {isWeekLocked(week, lastLockedWeek) ? (
           <LockedWeekCard week={week} />
         ) : (
           <WeekCard week={week} />
         )}
       </View>
     ),
-    [styles, firstUnlockedSequenceNumber],
+    [styles, lastLockedWeek],
   );
 
   return (

@@ -42,8 +42,14 @@ describe("with eight closed weeks", () => {
   });
 
   test.each([
-    [{ minStartDate: "2026-12-21", minSequenceNumber: 1 }, [6, 7, 8]],
-    [{ minStartDate: "2026-01-01", minSequenceNumber: 7 }, [7, 8]],
+    [{ minStartDate: "2026-12-21", lastLockedWeek: null }, [6, 7, 8]],
+    [
+      {
+        minStartDate: "2026-01-01",
+        lastLockedWeek: { startDate: "2026-12-21", sequenceNumber: 6 },
+      },
+      [7, 8],
+    ],
   ])("getWeekSummaries(%j) returns weeks %j", async (bounds, expected) => {
     const weeks = await runQuery(getWeekSummaries, bounds);
 

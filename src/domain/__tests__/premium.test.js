@@ -1,5 +1,5 @@
 import { FREE_ENTITLEMENT } from "../billing";
-import { getEntitlementStatus, getFirstFreeSequenceNumber } from "../premium";
+import { getEntitlementStatus, isWeekLocked } from "../premium";
 
 const NOW = 1000;
 
@@ -14,15 +14,17 @@ test.each([
 });
 
 test.each([
-  [0, 1],
-  [4, 1],
-  [5, 2],
-  [8, 5],
+  ["2027-01-04", 9, true],
+  ["2027-01-11", 5, true],
+  ["2027-01-11", 6, false],
+  ["2027-01-18", 1, false],
 ])(
-  "with %i closed weeks, the free plan opens those from number %i",
-  (closedWeekCount, expectedNumber) => {
-    const openWeek = { sequenceNumber: closedWeekCount + 1 };
+  "with week 5 of 11 January locked, startDate=%s sequenceNumber=%i has isLocked=%s",
+  (startDate, sequenceNumber, expected) => {
+    const lastLockedWeek = { startDate: "2027-01-11", sequenceNumber: 5 };
 
-    expect(getFirstFreeSequenceNumber(openWeek)).toBe(expectedNumber);
+    expect(isWeekLocked({ startDate, sequenceNumber }, lastLockedWeek)).toBe(
+      expected,
+    );
   },
 );

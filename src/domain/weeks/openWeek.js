@@ -22,7 +22,7 @@ export function getOpenWeek({
   // After weekStartsOn changes, the middle day selects the calendar week that overlaps most.
   const middleDate = addDaysToDate(lastClosedWeek.nextStartDate, 3);
   return {
-    sequenceNumber: lastClosedWeek.sequenceNumber + 1,
+    sequenceNumber: lastClosedWeek.maxSequenceNumber + 1,
     ...getCalendarWeek(middleDate, weekStartsOn),
   };
 }

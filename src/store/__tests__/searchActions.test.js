@@ -17,7 +17,7 @@ function runSearch(query, options) {
   return app.database.read((connection) =>
     readSearchResults(app, connection, {
       words: parseSearchQuery(query),
-      minSequenceNumber: 1,
+      lastLockedWeek: null,
       archivedLimit: 20,
       ...options,
     }),
@@ -36,7 +36,7 @@ async function archiveTasks(tasks) {
     app,
     tasks.map((task) => ({ ...task, isDone: true })),
   );
-  await wrapUpWeek(app);
+  return wrapUpWeek(app);
 }
 
 test.each([
@@ -163,10 +163,10 @@ test("closed weeks give their most recent matches and the total count", async ()
 });
 
 test("a locked week is neither listed nor counted", async () => {
-  await archiveTasks([{ title: "Call Ana" }]);
+  const lastLockedWeek = await archiveTasks([{ title: "Call Ana" }]);
   await archiveTasks([{ title: "Call Leo" }]);
 
-  const results = await runSearch("call", { minSequenceNumber: 2 });
+  const results = await runSearch("call", { lastLockedWeek });
 
   expect(results).toMatchObject({
     groups: { archive: [{ title: "Call Leo" }] },

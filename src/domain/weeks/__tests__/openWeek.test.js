@@ -26,7 +26,10 @@ describe("getOpenWeek", () => {
   ])(
     "with weekStartsOn=%i, a week opened for Monday 11 January starts on %s",
     (weekStartsOn, startDate) => {
-      const lastClosedWeek = { sequenceNumber: 4, nextStartDate: "2027-01-11" };
+      const lastClosedWeek = {
+        maxSequenceNumber: 4,
+        nextStartDate: "2027-01-11",
+      };
 
       const openWeek = getOpenWeek({
         lastClosedWeek,
