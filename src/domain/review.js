@@ -14,6 +14,10 @@ export function createsTask(item) {
   return item.action === "add" || item.action === "addWin";
 }
 
+export function changesTask(item) {
+  return item.action === "update" || item.action === "complete";
+}
+
 export function applyItemEdits(items, editsByItemId) {
   return items.map((item) => {
     const editedItem = {
@@ -71,6 +75,22 @@ export function describeAddedItems(items) {
     .filter(([count]) => count > 0)
     .map(([count, name]) => `${count} to ${name}`)
     .join(", ")}`;
+}
+
+/** Returns what an "update" or "complete" item does: "Updates the task on your board: 2 new steps". */
+export function describeTaskChanges(item) {
+  const { zone, deadline, recurrenceRule, note } =
+    item.matchedTaskChanges ?? {};
+  const changes = [
+    zone && "now urgent",
+    deadline && (recurrenceRule ? "new repeat" : "new deadline"),
+    item.steps.length > 0 && formatCount(item.steps.length, "new step"),
+    item.tickedStepIds.length > 0 &&
+      `${formatCount(item.tickedStepIds.length, "step")} ticked`,
+    note && "more in its note",
+  ].filter(Boolean);
+  const verb = item.action === "complete" ? "Ticks off" : "Updates";
+  return `${verb} the task on your board${changes.length > 0 ? `: ${changes.join(", ")}` : ""}`;
 }
 
 function createSection(key, label, items) {
@@ -164,7 +184,10 @@ export function toTaskDraft(item, sourceCaptureId) {
     isWin: isDone,
     unsorted: Boolean(item.unsorted),
     recurrenceRule: item.recurrenceRule,
-    steps: item.steps.map((text) => ({ text, isDone })),
+    steps: item.steps.map((step) => ({
+      ...step,
+      isDone: isDone || step.isDone,
+    })),
     sourceCaptureId,
     sourceFingerprint,
     sourceDeadlineText,

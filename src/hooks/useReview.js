@@ -7,7 +7,7 @@ import { addReviewItems } from "../store/reviewActions";
 import { useApp } from "./useApp";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
-const MATCHED_KINDS = ["task", "tag", "taskTag"];
+const MATCHED_KINDS = ["task", "step", "tag", "taskTag"];
 const NO_KINDS = [];
 
 /** Returns the review of `capture` against the current tasks. Answers and edits survive a restart. */

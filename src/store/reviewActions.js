@@ -1,9 +1,11 @@
 import { deleteCapture } from "../db/captures";
 import { writeRecords } from "../db/records";
+import { getTask } from "../db/tasks";
 import { findFirstOccupiedZone } from "../domain/board";
 import { buildReview, classifyTask, classifyText } from "../domain/capture";
 import {
   applyItemEdits,
+  changesTask,
   createsTask,
   describeAddedItems,
   toTaskDraft,
@@ -16,8 +18,24 @@ import { deleteCapturePhotos, saveCaptureChanges } from "./captureStore";
 import { consumeDraft } from "./draftActions";
 import { writeNewTasks } from "./newTasks";
 import { saveChanges } from "./saveChanges";
+import { writeNewSteps } from "./stepActions";
 import { writeTaskCompletion } from "./taskActions";
 import { showToast, showUndoToast } from "./toastStore";
+
+async function writeStepChanges(
+  app,
+  transaction,
+  { matchedTaskId, steps, tickedStepIds },
+) {
+  if (steps.length === 0 && tickedStepIds.length === 0) return;
+  const task = await getTask(transaction, matchedTaskId);
+  await writeNewSteps(app, transaction, task, steps);
+  await writeRecords(
+    transaction,
+    "step",
+    tickedStepIds.map((id) => ({ id, isDone: true })),
+  );
+}
 
 /** Applies the checked review `items` inside `transaction`, and returns the ids of the new tasks. */
 async function writeItems(app, transaction, items, captureId) {
@@ -31,9 +49,10 @@ async function writeItems(app, transaction, items, captureId) {
     }));
   await writeRecords(transaction, "task", taskEdits);
 
-  for (const { action, matchedTaskId } of includedItems) {
-    if (action === "complete")
-      await writeTaskCompletion(app, transaction, matchedTaskId, true);
+  for (const item of includedItems.filter(changesTask)) {
+    await writeStepChanges(app, transaction, item);
+    if (item.action === "complete")
+      await writeTaskCompletion(app, transaction, item.matchedTaskId, true);
   }
   return writeNewTasks(
     app,

@@ -5,6 +5,7 @@ import {
   isDeferred,
 } from "../../domain/deferral";
 import { describeRecurrenceRule } from "../../domain/recurrence/rule";
+import { changesTask, describeTaskChanges } from "../../domain/review";
 import { findActiveTagByName } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
 import { useCalendar } from "../../hooks/useCalendar";
@@ -17,16 +18,46 @@ import { Touchable } from "../common/Touchable";
 import { DeadlineChip } from "../task/DeadlineChip";
 import { useStyles } from "./ReviewItemCard.styles";
 
-const MATCH_CAPTIONS = {
-  update: "Updates the task on your board",
-  complete: "Ticks off the task on your board",
-};
+const MAX_DETAIL_LINES = 6;
 const TRAILING_ICONS = {
   add: { name: "edit-2", color: "secondaryText" },
   addWin: { name: "award", color: "success" },
   complete: { name: "award", color: "success" },
   update: { name: "refresh-cw", color: "secondaryText" },
 };
+
+function NewTaskChips({ item, tags }) {
+  return (
+    <>
+      {item.steps.length > 0 && (
+        <Chip icon="list" label={formatCount(item.steps.length, "step")} />
+      )}
+      {Boolean(item.note) && <Chip icon="bookmark" label="Note" />}
+      {item.tagNames.map((name) => (
+        <TagChip key={name} tag={findActiveTagByName(tags, name)} />
+      ))}
+    </>
+  );
+}
+
+/** Says what the item changes in its matched task, with the text that it appends. */
+function TaskChanges({ item }) {
+  const newTexts = [...item.steps.map((step) => step.text), item.note].filter(
+    Boolean,
+  );
+  return (
+    <>
+      <Text variant="caption" color="secondaryText">
+        {describeTaskChanges(item)}
+      </Text>
+      {newTexts.length > 0 && (
+        <Text variant="caption" numberOfLines={MAX_DETAIL_LINES}>
+          {newTexts.map((text) => `+ ${text}`).join("\n")}
+        </Text>
+      )}
+    </>
+  );
+}
 
 function ItemChips({ item, tags }) {
   const calendar = useCalendar();
@@ -49,13 +80,7 @@ function ItemChips({ item, tags }) {
           )}
         />
       )}
-      {item.steps.length > 0 && (
-        <Chip icon="list" label={formatCount(item.steps.length, "step")} />
-      )}
-      {Boolean(item.note) && <Chip icon="bookmark" label="Note" />}
-      {item.tagNames.map((name) => (
-        <TagChip key={name} tag={findActiveTagByName(tags, name)} />
-      ))}
+      {!changesTask(item) && <NewTaskChips item={item} tags={tags} />}
     </ChipRow>
   );
 }
@@ -63,7 +88,6 @@ function ItemChips({ item, tags }) {
 /** `tags` holds a tag for each of the item's names. An item that matches a task is not editable. */
 export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
   const styles = useStyles();
-  const caption = MATCH_CAPTIONS[item.action];
   const content = (
     <>
       <View style={styles.summary}>
@@ -74,11 +98,7 @@ export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
         >
           {item.title}
         </Text>
-        {caption && (
-          <Text variant="caption" color="secondaryText">
-            {caption}
-          </Text>
-        )}
+        {changesTask(item) && <TaskChanges item={item} />}
         {!item.isDone && <ItemChips item={item} tags={tags} />}
       </View>
       <Icon size={17} {...TRAILING_ICONS[item.action]} />
@@ -93,7 +113,7 @@ export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
         onChange={onToggle}
         style={styles.checkbox}
       />
-      {caption ? (
+      {changesTask(item) ? (
         <View style={styles.body}>{content}</View>
       ) : (
         <Touchable

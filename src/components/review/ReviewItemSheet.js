@@ -141,7 +141,13 @@ export function ReviewItemSheet({ item, proposedTagNames, onSave }) {
           />
         )}
         {item.steps.length > 0 && (
-          <Row icon="list" label="Steps" description={item.steps.join("\n")} />
+          <Row
+            icon="list"
+            label="Steps"
+            description={item.steps
+              .map(({ text, isDone }) => (isDone ? `✓ ${text}` : text))
+              .join("\n")}
+          />
         )}
         {Boolean(item.note) && (
           <Row icon="bookmark" label="Note" description={item.note} />

@@ -10,6 +10,7 @@ import {
   addReviewItems,
   sortUnsortedTasks,
 } from "../reviewActions";
+import { deleteStep } from "../stepActions";
 import { wrapUpWeek } from "../wrapUpActions";
 
 /** Stores a capture of a page that reads as `text`, and returns it with its review items. */
@@ -58,6 +59,33 @@ test("indented lines are stored as steps in order", async () => {
   expect(getBoardTasks(app)).toMatchObject([
     { steps: [{ text: "Passport" }, { text: "Charger" }] },
   ]);
+});
+
+test("a grown page appends its new steps and ticks the newly ticked one", async () => {
+  const app = await createTestApp();
+  await addPage(app, "Pack\n  passport");
+
+  await addPage(app, "Pack\n  [x] passport\n  charger");
+
+  expect(getBoardTasks(app)).toMatchObject([
+    {
+      steps: [
+        { text: "Passport", isDone: true },
+        { text: "Charger", isDone: false },
+      ],
+    },
+  ]);
+});
+
+test("a re-scan does not restore an appended step that the user deleted", async () => {
+  const app = await createTestApp();
+  await addPage(app, "Pack");
+  await addPage(app, "Pack\n  charger");
+  await deleteStep(app, getBoardTasks(app)[0].steps[0].id);
+
+  await addPage(app, "Pack\n  charger");
+
+  expect(getBoardTasks(app)).toMatchObject([{ steps: [] }]);
 });
 
 test("Add unsorted keeps a starred line in Critical", async () => {

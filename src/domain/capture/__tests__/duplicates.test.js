@@ -165,7 +165,7 @@ describe("an answer", () => {
 describe("within a capture", () => {
   test("a repeated line gives its star and steps to the first", () => {
     expect(getItems("wash car\n★ Wash the car\n  rinse")).toMatchObject([
-      { action: "add", zone: 1, steps: ["Rinse"] },
+      { action: "add", zone: 1, steps: [{ text: "Rinse" }] },
       { action: "skip" },
     ]);
   });

@@ -61,7 +61,7 @@ test("keeps the whole of a long step in the note", () => {
   const step = "A".repeat(MAX_STEP_LENGTH);
 
   expect(getItems(`Pack\n  ${step}B`)).toMatchObject([
-    { steps: [step], note: `${step}B` },
+    { steps: [{ text: step }], note: `${step}B` },
   ]);
 });
 

@@ -110,19 +110,23 @@ describe("headings", () => {
 describe("indented lines", () => {
   test("become steps", () => {
     expect(getItems("Pack\n  - passport\n\t\tcharger")).toMatchObject([
-      { title: "Pack", steps: ["Passport", "Charger"] },
+      { title: "Pack", steps: [{ text: "Passport" }, { text: "Charger" }] },
     ]);
   });
 
-  test("go to the note when ticked", () => {
+  test("become ticked steps when ticked", () => {
     expect(getItems("Pack\n  [x] passport")).toMatchObject([
-      { action: "add", steps: [], note: "Done: passport" },
+      {
+        action: "add",
+        steps: [{ text: "Passport", isDone: true }],
+        note: null,
+      },
     ]);
   });
 
   test("make their task urgent when starred", () => {
     expect(getItems("Pack\n  ★ passport")).toMatchObject([
-      { isUrgent: true, steps: ["Passport"] },
+      { isUrgent: true, steps: [{ text: "Passport" }] },
     ]);
   });
 });

@@ -139,7 +139,7 @@ test("every word of a line ends up in a title, step, note, tag or deadline", () 
         item.title,
         item.note,
         item.sourceDeadlineText,
-        ...item.steps,
+        ...item.steps.map((step) => step.text),
         ...item.tagNames,
       ])
       .join(" ");

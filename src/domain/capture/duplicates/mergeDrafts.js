@@ -16,14 +16,32 @@ export function canBeSameTask(a, b, context) {
   );
 }
 
+function getUnion(a, b) {
+  return [...new Set([...a, ...b])];
+}
+
+function mergeSteps(steps, otherSteps) {
+  const findStep = (candidates, { text }) =>
+    candidates.find((step) => step.text === text);
+  return [
+    ...steps.map((step) =>
+      findStep(otherSteps, step)?.isDone ? { ...step, isDone: true } : step,
+    ),
+    ...otherSteps.filter((step) => !findStep(steps, step)),
+  ];
+}
+
 /** Copies to `target` what only `duplicate` has, and marks `duplicate` as skipped. Mutates both. */
 export function mergeDraft(target, duplicate) {
-  const getUnion = (a, b) => [...a, ...b.filter((value) => !a.includes(value))];
   target.isUrgent ||= duplicate.isUrgent;
   target.projectName ??= duplicate.projectName;
   target.tagNames = getUnion(target.tagNames, duplicate.tagNames);
-  target.steps = getUnion(target.steps, duplicate.steps);
-  target.note = joinParts(getUnion([target.note], [duplicate.note]), "\n");
+  target.steps = mergeSteps(target.steps, duplicate.steps);
+  for (const field of ["note", "headerNote"])
+    target[field] = joinParts(
+      getUnion([target[field]], [duplicate[field]]),
+      "\n",
+    );
   if (duplicate.deadline && !target.deadline) {
     const {
       deadline,

@@ -2,6 +2,8 @@ import { toDateString } from "../../dates";
 import { getDeadlineDate } from "../../deadlines";
 import { Zone } from "../../zones";
 import { areEquivalentPhrases } from "../schedule/findSchedule";
+import { findNewDetails } from "./details";
+import { getSourceWordings } from "./sourceFingerprint";
 
 /** Returns "open", "done" (this week), "archived" or "binned". */
 export function getTaskState(task) {
@@ -10,9 +12,13 @@ export function getTaskState(task) {
   return task.isDone ? "done" : "open";
 }
 
+function wasCaptured(task) {
+  return getSourceWordings(task).length > 0;
+}
+
 /** Returns whether `task` was created by completing a repeating task. */
 function isNextOccurrence(task) {
-  return Boolean(task.recurrenceRule) && !task.sourceFingerprint;
+  return Boolean(task.recurrenceRule) && !wasCaptured(task);
 }
 
 export function hasSameSourcePhrase(draft, task, context) {
@@ -28,7 +34,7 @@ export function hasSameSourcePhrase(draft, task, context) {
 
 function hasNewStar(draft, task) {
   const wasCapturedUnstarred =
-    Boolean(task.sourceFingerprint) && task.sourceIsUrgent === false;
+    wasCaptured(task) && task.sourceIsUrgent === false;
   return (
     draft.isUrgent &&
     !task.sourceIsUrgent &&
@@ -46,6 +52,11 @@ function hasNewSchedule(draft, task, context) {
   return !task.deadline?.startsWith(draft.deadline);
 }
 
+function hasNewOpenDetails(draft, task) {
+  const details = findNewDetails(draft, task);
+  return Boolean(details?.note || details?.steps.some((step) => !step.isDone));
+}
+
 /** Returns whether a match of the same title still needs a Question. */
 export function needsConfirmation(draft, task, context) {
   const state = getTaskState(task);
@@ -53,7 +64,11 @@ export function needsConfirmation(draft, task, context) {
   if (context.kind !== "photo") return true;
   const hasOtherDeadline =
     Boolean(task.sourceDeadlineText) && hasNewSchedule(draft, task, context);
-  return hasOtherDeadline || (state !== "done" && hasNewStar(draft, task));
+  return (
+    hasOtherDeadline ||
+    hasNewOpenDetails(draft, task) ||
+    (state !== "done" && hasNewStar(draft, task))
+  );
 }
 
 /** A crossed-out line that is already recorded does not complete the following occurrence. */
@@ -97,8 +112,11 @@ export function getTaskOutcome(draft, match, context) {
     };
 
   const visibleChanges = isOpen ? getVisibleChanges(draft, task, context) : {};
+  const isUpdate =
+    Object.keys(visibleChanges).length > 0 ||
+    (isOpen && findNewDetails(draft, task) !== null);
   return {
-    action: Object.keys(visibleChanges).length > 0 ? "update" : "skip",
+    action: isUpdate ? "update" : "skip",
     changes: { ...visibleChanges, ...getSourceChanges(draft, task, context) },
   };
 }

@@ -3,6 +3,7 @@ import { readHeading } from "./readHeading";
 import { readLines } from "./readLines";
 import { readMarks, removeBullet } from "./readMarks";
 import { readTables } from "./readTables";
+import { formatStepLine } from "./stepLines";
 
 // One leading space is a typing slip, not nesting.
 const MIN_STEP_INDENT = 2;
@@ -65,7 +66,6 @@ function nestLines(lines) {
   return parents;
 }
 
-/** A step has no done state in a classification, so a ticked one is recorded in the note. */
 function addChildLine(entry, line, index, childLines) {
   // One day is the deadline; several are steps, as in a meal plan.
   const isSoleDay =
@@ -75,10 +75,9 @@ function addChildLine(entry, line, index, childLines) {
     return inheritFields(entry, line.heading);
   const { text, isDone, isUrgent } = readMarks(line.text);
   if (!text) return inheritFields(entry, { isDone, isUrgent });
-  if (isDone) return inheritFields(entry, { note: `Done: ${text}` });
   return inheritFields(
-    { ...entry, steps: [...entry.steps, text] },
-    { isUrgent, note: line.note },
+    { ...entry, steps: [...entry.steps, formatStepLine({ text, isDone })] },
+    { isUrgent: isUrgent && !isDone, note: line.note },
   );
 }
 

@@ -3,6 +3,7 @@ import { MAX_TITLE_LENGTH } from "../../limits";
 import { normalizeName } from "../../text";
 import { createFingerprint } from "../duplicates/fingerprint";
 import { createSourceFingerprint } from "../duplicates/sourceFingerprint";
+import { parseStepLine } from "../outline/stepLines";
 import { findSchedule, resolveSchedule } from "../schedule/findSchedule";
 import {
   capitalize,
@@ -109,15 +110,15 @@ export function createDraft(item, tagIndex, context) {
     sourceDeadlineText: schedule?.phrase ?? null,
     projectName,
     tagNames: [...new Set(tagNames.filter(Boolean))],
-    steps: item.steps.map(collapseWhitespace).filter(Boolean),
+    steps: item.steps
+      .map((line) => parseStepLine(collapseWhitespace(line)))
+      .filter((step) => step.text),
     note: joinParts(
-      [
-        titleOverflow,
-        item.note && removeInvisibleCharacters(item.note),
-        ...unstoredNames,
-      ],
+      [titleOverflow, item.note && removeInvisibleCharacters(item.note)],
       "\n",
     ),
+    // Apart from `note`, because a retired or shortened tag name is not new text for a matched task.
+    headerNote: joinParts(unstoredNames, "\n"),
     matchedTask: null,
     matchedTaskChanges: null,
   };
