@@ -1,7 +1,8 @@
+import { CHILD_KINDS } from "../domain/records";
+import { getValue, setValue } from "./keyValues";
 import { JSON_ARRAY_VALUES, TABLE_NAMES, selectJson } from "./recordSql";
 import { getRowsById, storeRows, writeRecords } from "./records";
-
-const CHILD_KINDS = ["step", "taskTag"];
+import { PENDING_PUSH_KEY } from "./sync";
 
 function selectUnpurgedIds(connection, kind, condition, parameter) {
   return selectJson(
@@ -54,16 +55,30 @@ export async function writeRestoredTasks(transaction, taskIds) {
   await writeChildFields(transaction, taskIds, {});
 }
 
+/** A push without a response is stored for its retry, which must not keep or upload purged content. */
+async function removePurgedRecordsFromPendingPush(transaction) {
+  const push = await getValue(transaction, PENDING_PUSH_KEY);
+  if (!push) return;
+  for (const [kind, records] of Object.entries(push.records)) {
+    const ids = records.map((record) => record.id);
+    const rowsById = await getRowsById(transaction, kind, ids);
+    push.records[kind] = records.filter(
+      ({ id, purgedAt }) => purgedAt || !rowsById.get(id).record.purgedAt,
+    );
+  }
+  await setValue(transaction, PENDING_PUSH_KEY, push);
+}
+
 /** Replaces tasks, their steps and their TaskTags with tombstones that have a new `updatedAt`. */
 export async function writePurgedTasks(transaction, taskIds) {
   const fields = { purgedAt: transaction.now };
   await writeFields(transaction, "task", taskIds, fields);
   await writeChildFields(transaction, taskIds, fields);
+  await removePurgedRecordsFromPendingPush(transaction);
 }
 
 /** Keeps each `updatedAt`, so a Restore on another device beats the tombstone. */
 async function storeTombstones(transaction, kind, ids) {
-  if (ids.length === 0) return;
   const rowsById = await getRowsById(transaction, kind, ids);
   const rows = [...rowsById.values()].map(
     ({ record: { id, updatedAt, deletedAt } }) => ({
@@ -75,16 +90,21 @@ async function storeTombstones(transaction, kind, ids) {
   await storeRows(transaction, kind, rows);
 }
 
-/** Purges the tasks and steps deleted at or before `cutoff`, and the children of those tasks. */
+/**
+ * Purges the tasks and steps deleted at or before `cutoff`, and the children of those tasks.
+ * Returns whether there were any.
+ */
 export async function purgeExpiredRecords(transaction, cutoff) {
   const stepIds = await getExpiredIds(transaction, "step", cutoff);
-  await storeTombstones(transaction, "step", stepIds);
-
   const taskIds = await getExpiredIds(transaction, "task", cutoff);
-  if (taskIds.length === 0) return;
+  if (stepIds.length === 0 && taskIds.length === 0) return false;
+
+  await storeTombstones(transaction, "step", stepIds);
   await storeTombstones(transaction, "task", taskIds);
   for (const kind of CHILD_KINDS) {
     const childIds = await getChildIds(transaction, kind, taskIds);
     await storeTombstones(transaction, kind, childIds);
   }
+  await removePurgedRecordsFromPendingPush(transaction);
+  return true;
 }

@@ -1,4 +1,5 @@
 import { RECORD_KINDS } from "../domain/records";
+import { truncateWriteAheadLog } from "./writeAheadLog";
 
 /** Deletes the rows of every table, and their copies in the write-ahead log. */
 export async function clearDatabase(database) {
@@ -10,8 +11,5 @@ export async function clearDatabase(database) {
       await transaction.runAsync(`DELETE FROM "${name}"`);
     RECORD_KINDS.forEach((kind) => transaction.changes.kinds.add(kind));
   });
-  // A checkpoint cannot run inside a transaction.
-  await database.read((connection) =>
-    connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),
-  );
+  await truncateWriteAheadLog(database);
 }

@@ -67,6 +67,9 @@ export const RECORD_DEFAULTS = {
 
 export const RECORD_KINDS = Object.keys(RECORD_DEFAULTS);
 
+/** The kinds whose records belong to a task. */
+export const CHILD_KINDS = ["step", "taskTag"];
+
 export function createTaskTag(taskId, tagId) {
   return {
     id: `${taskId}:${tagId}`,

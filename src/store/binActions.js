@@ -4,6 +4,7 @@ import {
   writePurgedTasks,
   writeRestoredTasks,
 } from "../db/bin";
+import { truncateWriteAheadLog } from "../db/writeAheadLog";
 import { getPurgeCutoff } from "../domain/bin";
 import { isDeferred } from "../domain/deferral";
 import { ZONE_LABELS } from "../domain/zones";
@@ -44,17 +45,19 @@ export async function restoreTask(app, task) {
 
 /** Permanently deletes tasks that are in the Bin. */
 export async function purgeTasks(app, taskIds) {
-  const isSaved = await saveBinChanges(app, taskIds, writePurgedTasks);
-  if (isSaved) showToast(app, "Deleted for good");
-  return isSaved;
+  if (!(await saveBinChanges(app, taskIds, writePurgedTasks))) return false;
+  await truncateWriteAheadLog(app.database);
+  showToast(app, "Deleted for good");
+  return true;
 }
 
 /** Never rejects: after a failure the records stay until the next purge. */
 export async function purgeExpiredTasks(app) {
   try {
-    await app.database.write((transaction) =>
+    const hasPurged = await app.database.write((transaction) =>
       purgeExpiredRecords(transaction, getPurgeCutoff(transaction.now)),
     );
+    if (hasPurged) await truncateWriteAheadLog(app.database);
   } catch (error) {
     console.error("Purge of expired records failed", error);
   }
