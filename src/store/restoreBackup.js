@@ -14,11 +14,17 @@ import { getStoredPreferences, writePreferences } from "./preferencesStore";
 // Each of these functions returns the number of items that it wrote.
 
 async function restoreRecords(transaction, recordsByKind) {
+  const localTasksById = await getMetadataById(transaction, "task");
   let recordCount = 0;
   for (const kind of RECORD_KINDS) {
     const localRecordsById = await getMetadataById(transaction, kind);
     const records = recordsByKind[kind].filter((record) =>
-      shouldRestoreRecord(kind, record, localRecordsById.get(record.id)),
+      shouldRestoreRecord(
+        kind,
+        record,
+        localRecordsById.get(record.id),
+        localTasksById.get(record.taskId),
+      ),
     );
     await writeRestoredRecords(transaction, kind, records);
     recordCount += records.length;

@@ -33,11 +33,16 @@ export function omitExpiredRecords(records, now) {
   };
 }
 
-/** Returns whether the backup's `record` replaces `localRecord`, which is undefined if missing. */
-export function shouldRestoreRecord(kind, record, localRecord) {
+/**
+ * Returns whether the backup's `record` replaces `localRecord`. For a step or TaskTag, `localTask`
+ * is its task before the restore. Each is undefined if missing.
+ */
+export function shouldRestoreRecord(kind, record, localRecord, localTask) {
   if (!localRecord) return true;
+  // Only its task tells a child purged from the Bin from a child of a reverted occurrence.
+  const isReverted = isRevertedOccurrence(localRecord) && !localTask?.deletedAt;
   // Reviving a reverted occurrence would duplicate the repeating task that the user reopened.
-  if (localRecord.purgedAt && !isRevertedOccurrence(localRecord)) return true;
+  if (localRecord.purgedAt && !isReverted) return true;
   // A closed week is immutable.
   return kind !== "week" && record.updatedAt > localRecord.updatedAt;
 }
