@@ -1,3 +1,4 @@
+import { normalizeName } from "../text";
 import { ZONES, ZONE_LABELS, mapZones } from "../zones";
 
 /*
@@ -8,14 +9,22 @@ import { ZONES, ZONE_LABELS, mapZones } from "../zones";
 const sumBy = (items, getValue) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
 
-/** Adds up the `doneCount` of each tag id, highest first. The last name and color of an id win. */
-function rankTags(tags) {
-  const tagsById = new Map();
-  for (const { id, name, color, doneCount } of tags) {
-    const previousCount = tagsById.get(id)?.doneCount ?? 0;
-    tagsById.set(id, { id, name, color, doneCount: previousCount + doneCount });
+/** Adds up the `doneCount` of the `tags` with equal `getKey(tag)`. The last id, name and color win. */
+function combineTags(tags, getKey) {
+  const tagsByKey = new Map();
+  for (const tag of tags) {
+    const { id, name, color } = tag;
+    const key = getKey(tag);
+    const doneCount = (tagsByKey.get(key)?.doneCount ?? 0) + tag.doneCount;
+    tagsByKey.set(key, { id, name, color, doneCount });
   }
-  return [...tagsById.values()].sort(
+  return [...tagsByKey.values()];
+}
+
+/** Across snapshots, a renamed tag has one id, and tags that sync or a restore merged have one name. */
+function rankTags(tags) {
+  const distinctTags = combineTags(tags, (tag) => tag.id);
+  return combineTags(distinctTags, (tag) => normalizeName(tag.name)).sort(
     (a, b) => b.doneCount - a.doneCount || (a.name < b.name ? -1 : 1),
   );
 }

@@ -55,6 +55,22 @@ test("a tag renamed between weeks is summed under its later name", () => {
   ]);
 });
 
+test("tags of one name that were merged after their weeks closed count as one", () => {
+  const weeks = [
+    LAUNCH_TAG,
+    { ...LAUNCH_TAG, id: "other", name: "launch" },
+  ].map((tag) =>
+    computeWeekStatistics({
+      tasks: [createTask({ isDone: true, tagIds: [tag.id] })],
+      tags: [tag],
+    }),
+  );
+
+  expect(sumStatistics(weeks).tags).toMatchObject([
+    { name: "launch", doneCount: 2 },
+  ]);
+});
+
 describe("stackZoneValues", () => {
   test("separates proportional segments by the gap", () => {
     expect(stackZoneValues({ 1: 1, 2: 0, 3: 3, 4: 0 }, 100, 2)).toEqual([
