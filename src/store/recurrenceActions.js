@@ -3,10 +3,12 @@ import { getRowsById, writeRecords } from "../db/records";
 import { setInitialSyncedCopies } from "../db/sync";
 import { getTaskRecords } from "../db/taskRecords";
 import { formatDeadline } from "../domain/deadlines";
+import { createTaskTag } from "../domain/records";
 import {
   buildNextOccurrence,
   getNextOccurrenceId,
   hasUserChanges,
+  isRevertedOccurrence,
 } from "../domain/recurrence/occurrence";
 import { getCalendar } from "./boardStore";
 
@@ -18,6 +20,33 @@ async function getStoredRecordsById(transaction, recordsByKind) {
       storedRecords.set(id, row.record);
   }
   return storedRecords;
+}
+
+/**
+ * Marks the reverted copies of the steps and tags that `task` has since lost as deleted. Without
+ * `deletedAt`, another device would revive their tombstones together with the occurrence.
+ */
+async function deleteObsoleteChildren(transaction, task) {
+  const records = await getTaskRecords(transaction, task.id);
+  const isDeleted = (record) => record.deletedAt;
+  const idsByKind = {
+    step: records.step
+      .filter(isDeleted)
+      .map(({ id }) => getNextOccurrenceId(id)),
+    taskTag: records.taskTag
+      .filter(isDeleted)
+      .map(
+        ({ tagId }) => createTaskTag(getNextOccurrenceId(task.id), tagId).id,
+      ),
+  };
+  for (const [kind, ids] of Object.entries(idsByKind)) {
+    if (ids.length === 0) continue;
+    const rowsById = await getRowsById(transaction, kind, ids);
+    const edits = [...rowsById.values()]
+      .filter(({ record }) => isRevertedOccurrence(record))
+      .map(({ record }) => ({ id: record.id, deletedAt: transaction.now }));
+    await writeRecords(transaction, kind, edits);
+  }
 }
 
 /**
@@ -53,6 +82,7 @@ export async function createNextOccurrence(app, transaction, task) {
     );
   }
 
+  await deleteObsoleteChildren(transaction, task);
   const binTaskIds = await getBinTaskIds(transaction, [occurrence.task[0].id]);
   await writeRestoredTasks(transaction, binTaskIds);
 }

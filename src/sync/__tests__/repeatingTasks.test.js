@@ -2,8 +2,9 @@ import { getStoredTask } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { setUpSyncServer, syncDevices } from "../../../dev/testing/syncDevices";
 import { getNextOccurrenceId } from "../../domain/recurrence/occurrence";
-import { setStepDone } from "../../store/stepActions";
+import { deleteStep, setStepDone } from "../../store/stepActions";
 import { setTaskDone, updateTask } from "../../store/taskActions";
+import { setTaskTags } from "../../store/taskTagActions";
 
 const { createDevices } = setUpSyncServer();
 
@@ -142,4 +143,15 @@ test("completing again revives the next occurrence on the other device", async (
   await setDoneAndSync(true);
 
   expectOpenTasksOnBothDevices([NEXT_OCCURRENCE]);
+});
+
+test("what was removed between an Undo and a second completion does not return", async () => {
+  await setDoneAndSync(true);
+  await setTaskDone(deviceA, taskId, false);
+  await deleteStep(deviceA, getStoredTask(deviceA, taskId).steps[0].id);
+  await setTaskTags(deviceA, taskId, []);
+
+  await setDoneAndSync(true);
+
+  expectOpenTasksOnBothDevices([{ steps: [{ text: "Balcony" }], tagIds: [] }]);
 });
