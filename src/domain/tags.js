@@ -1,5 +1,5 @@
 import { MAX_TAG_ALIASES, MAX_TAG_NAME_LENGTH } from "./limits";
-import { normalizeName } from "./text";
+import { isBlank, normalizeName } from "./text";
 
 /** Tag colors are user data that syncs, so they are the same in both themes. */
 export const TAG_COLORS = [
@@ -63,7 +63,7 @@ export function previewTags(tags, names) {
 
 /** Returns the message that says why `name` cannot join `otherTags`, or undefined if it can. */
 export function validateTagName(name, otherTags) {
-  if (name.trim() === "") return "Give the tag a name.";
+  if (isBlank(name)) return "Give the tag a name.";
   if (name.trim().length > MAX_TAG_NAME_LENGTH)
     return `A tag name can have up to ${MAX_TAG_NAME_LENGTH} characters.`;
   const existingTag = findActiveTagByName(otherTags, name);

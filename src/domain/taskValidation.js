@@ -1,14 +1,12 @@
-import { collapseWhitespace } from "./capture/strings";
 import {
   MAX_DELEGATE_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_STEP_LENGTH,
   MAX_TITLE_LENGTH,
 } from "./limits";
+import { isBlank } from "./text";
 
 // Each function returns the message that says why its text cannot be saved, or undefined if it can.
-
-const isBlank = (text) => collapseWhitespace(text) === "";
 
 function validateLength(text, subject, maxLength) {
   const excessLength = text.trim().length - maxLength;

@@ -1,11 +1,8 @@
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Pressable, View } from "react-native";
-import {
-  parseSteps,
-  splitLines,
-  validateNewSteps,
-} from "../../domain/plans/parseSteps";
+import { parseSteps, validateNewSteps } from "../../domain/plans/parseSteps";
+import { splitLines } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
 import { useLeaveListener } from "../../hooks/useLeaveListener";
 import { useTheme } from "../../hooks/useTheme";

@@ -1,10 +1,10 @@
 import { useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { collapseWhitespace } from "../../domain/capture/strings";
 import { formatMinutes } from "../../domain/dateFormats";
 import { parseMinutes, validateMinutes } from "../../domain/plans/minutes";
 import { validateStepText } from "../../domain/taskValidation";
+import { collapseWhitespace } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
 import { useLeaveListener } from "../../hooks/useLeaveListener";
 import { deleteStep, moveStep, updateStep } from "../../store/stepActions";

@@ -5,7 +5,7 @@ import {
   previewTags,
   validateTagName,
 } from "../../domain/tags";
-import { normalizeName } from "../../domain/text";
+import { collapseWhitespace, normalizeName } from "../../domain/text";
 import { useTags } from "../../hooks/useTags";
 import { Button } from "../common/Button";
 import { Row, RowGroup } from "../common/Row";
@@ -15,10 +15,7 @@ import { TextField } from "../common/TextField";
 import { TagDot } from "../tags/TagDot";
 
 const cleanName = (text) =>
-  text
-    .trim()
-    .replace(/^#(?=\p{L})/u, "")
-    .replace(/\s+/g, " ");
+  collapseWhitespace(text).replace(/^#(?=\p{L})/u, "");
 
 const NAME_RULES = {
   validate: (text) =>

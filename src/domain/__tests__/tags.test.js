@@ -98,3 +98,7 @@ test("groups the active tags by kind and omits empty groups", () => {
     { title: "Roles", tags: [roleTag] },
   ]);
 });
+
+test("a name that would be stored empty is refused", () => {
+  expect(validateTagName("\0", [])).toBe("Give the tag a name.");
+});

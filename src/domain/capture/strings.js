@@ -1,18 +1,7 @@
-import { normalizeSearchText, removeUnstorableCharacters } from "../text";
+import { normalizeSearchText } from "../text";
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:\+\+|#)?/gu;
 const SEPARATORS = " ,;:|·-–—，；：、";
-// Controls, the byte order mark, direction marks, the zero-width space and attachment placeholders.
-const INVISIBLE_CHARACTERS =
-  /[\u0001-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
-
-export function removeInvisibleCharacters(text) {
-  return removeUnstorableCharacters(text).replace(INVISIBLE_CHARACTERS, "");
-}
-
-export function collapseWhitespace(text) {
-  return removeInvisibleCharacters(text).replace(/\s+/g, " ").trim();
-}
 
 /** Returns the form in which "e mail" equals "email". Spaces between numbers stay. */
 export function removeWordSpaces(text) {

@@ -1,4 +1,5 @@
 import { MAX_STEP_MINUTES } from "../limits";
+import { normalizeName } from "../text";
 
 const NUMBER = "\\d+(?:[.,]\\d+)?|[.,]\\d+";
 const HOUR_UNIT = "(?:hours?|hrs?|h)\\.?";
@@ -26,12 +27,7 @@ const parseNumber = (text = "0") => Number(text.replace(",", "."));
 
 /** Returns the whole minutes of "45", "45 min", "1h 30", "1.5 hours" or "1:30"; null for other text. */
 export function parseMinutes(typedText) {
-  const text = typedText
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/\s+/g, " ")
-    .trim()
-    .replace(APPROXIMATION, "");
+  const text = normalizeName(typedText).replace(APPROXIMATION, "");
 
   const minutesMatch = text.match(MINUTES);
   if (minutesMatch) return Number(minutesMatch[1]);

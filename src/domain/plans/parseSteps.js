@@ -1,10 +1,10 @@
 import { removeBold, removeBullet } from "../capture/outline/readMarks";
-import { collapseWhitespace, trimSeparators } from "../capture/strings";
+import { trimSeparators } from "../capture/strings";
 import { MAX_STEPS_PER_TASK } from "../limits";
 import { validateStepText } from "../taskValidation";
+import { collapseWhitespace, splitLines } from "../text";
 import { isValidEstimate, parseMinutes } from "./minutes";
 
-const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const ASTERISK_BULLET = /^\* /;
 const DONE_MARK = /^(?:\[x\]|[✓✔✅☑]\ufe0f?) ?/i;
 
@@ -16,10 +16,6 @@ const UNAMBIGUOUS_UNIT = /min|h/i;
 const ENDING_SEPARATOR = /[-–—,:·|] $/;
 const ENDING_PREPOSITION =
   /\b(?:for|in|at|by|to|of|on|every|after|before|until|within|than|under|over|about|around|from|wait) $/i;
-
-export function splitLines(text) {
-  return text.split(LINE_BREAK);
-}
 
 /** Returns `{ text, minutes }`, with an estimate that ends `line` moved to `minutes`. */
 function extractEstimate(line) {

@@ -1,12 +1,12 @@
 import {
+  LINE_BREAK,
   collapseWhitespace,
-  joinParts,
   removeInvisibleCharacters,
-} from "../strings";
+} from "../../text";
+import { joinParts } from "../strings";
 import { removeBold, removeBullet } from "./readMarks";
 
 const TAB_WIDTH = 4;
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // Under a heading, or under the header row of a Markdown table.
 const UNDERLINE = /^[|: ]{0,3}[-=—–─═][-=—–─═|: ]+$/;
 // Word exports its second-level bullet as the letter o.

@@ -1,5 +1,6 @@
+import { collapseWhitespace } from "../../text";
 import { parseStandaloneSchedule } from "../schedule/findSchedule";
-import { collapseWhitespace, joinParts, splitWords } from "../strings";
+import { joinParts, splitWords } from "../strings";
 import {
   AFFIRMATIVE_CELLS,
   COLUMN_NAMES,

@@ -1,17 +1,15 @@
 import { getDeadlineDate } from "../../deadlines";
 import { MAX_TITLE_LENGTH } from "../../limits";
-import { normalizeName } from "../../text";
+import {
+  collapseWhitespace,
+  normalizeName,
+  removeInvisibleCharacters,
+} from "../../text";
 import { createFingerprint } from "../duplicates/fingerprint";
 import { createSourceFingerprint } from "../duplicates/sourceFingerprint";
 import { parseStepLine } from "../outline/stepLines";
 import { findSchedule, resolveSchedule } from "../schedule/findSchedule";
-import {
-  capitalize,
-  collapseWhitespace,
-  joinParts,
-  removeInvisibleCharacters,
-  splitAtLength,
-} from "../strings";
+import { capitalize, joinParts, splitAtLength } from "../strings";
 
 /** Returns `title` without its deadline and repeat phrases, if `schedule` stores what they say. */
 function removeSchedulePhrases(title, schedule, context) {
