@@ -1,4 +1,5 @@
 import { createFakeNotifier } from "../fakes/notifier";
+import { disabledScreenReader } from "../fakes/screenReader";
 import { backupFiles } from "./backupFiles";
 import { DateTimeInput } from "./DateTimeInput";
 import { photoStorage } from "./photoStorage";
@@ -27,6 +28,8 @@ export function createBrowserServices(deviceServices) {
     notifier: createFakeNotifier(),
     photoPicker: { ...photoPicker, ...sampleCamera },
     photoStorage,
+    // react-native-web always reports a screen reader.
+    screenReader: disabledScreenReader,
     // A browser asks for the microphone when recognition starts.
     speech: { ...speech, requestPermission: async () => true },
     textSharing: {

@@ -6,6 +6,7 @@ import { createFakeLifecycle } from "../fakes/lifecycle";
 import { createFakeNetwork } from "../fakes/network";
 import { createFakeNotifier } from "../fakes/notifier";
 import { createFakePhotoStorage } from "../fakes/photoStorage";
+import { disabledScreenReader } from "../fakes/screenReader";
 import { createFakeSpeech } from "../fakes/speech";
 import { createFakeTokenStorage } from "../fakes/tokenStorage";
 import { openNodeConnection } from "./nodeSqlite";
@@ -57,6 +58,7 @@ export function createTestServices({
     network: createFakeNetwork(Boolean(apiUrl)),
     notifier: createFakeNotifier(),
     photoStorage: createFakePhotoStorage(),
+    screenReader: disabledScreenReader,
     speech: createFakeSpeech(),
     textSharing: {
       sharedTexts,

@@ -1,0 +1,4 @@
+export const disabledScreenReader = {
+  checkIsEnabled: async () => false,
+  focusView() {},
+};
