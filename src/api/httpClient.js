@@ -11,16 +11,27 @@ export class ApiError extends Error {
     super(message);
     this.name = "ApiError";
     this.code = code;
-    this.status = response?.status;
+
     this.retryAfterSeconds =
       Number(response?.headers["retry-after"]) || undefined;
   }
 }
 
+function recordStartTime(config) {
+  return { ...config, startTime: performance.now() };
+}
+
+/** On Android, React Native reports an expired timeout as a plain network error. */
+function hasTimedOut({ code, config }) {
+  if (code === "ETIMEDOUT") return true;
+  return (
+    Boolean(config) && performance.now() - config.startTime >= config.timeout
+  );
+}
+
 function getErrorCode(error) {
   if (axios.isCancel(error)) return "cancelled";
-  if (error.code === "ETIMEDOUT") return "timeout";
-  if (!error.response) return "unreachable";
+  if (!error.response) return hasTimedOut(error) ? "timeout" : "unreachable";
   return typeof error.response.data?.error === "string"
     ? error.response.data.error
     : "unexpected_response";
@@ -54,6 +65,7 @@ export function createHttpClient(baseURL) {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
+  httpClient.interceptors.request.use(recordStartTime);
   httpClient.interceptors.response.use(requireJsonBody, throwApiError);
   return httpClient;
 }

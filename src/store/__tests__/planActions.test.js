@@ -3,13 +3,13 @@ import {
   createTestApp,
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
-import { setUpPlanServer } from "../../../dev/testing/planServer";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { setUpStubServer } from "../../../dev/testing/stubServer";
 import { MAX_STEPS_PER_TASK } from "../../domain/limits";
 import { acceptRevision, generatePlan, requestRevision } from "../planActions";
 import { addSteps, setStepDone } from "../stepActions";
 
-const server = setUpPlanServer();
+const server = setUpStubServer(["/ai/plan", "/ai/revise"]);
 let app;
 let taskId;
 
