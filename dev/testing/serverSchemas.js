@@ -9,6 +9,8 @@ const ajv = addFormats(new Ajv({ strictSchema: false })).addSchema(
 
 export const SERVER_SCHEMAS = openApi.components.schemas;
 
-export function matchesServerSchema(schemaName, value) {
-  return ajv.validate(`openapi#/components/schemas/${schemaName}`, value);
+/** Returns why `value` does not match the OpenAPI schema `schemaName`, or null if it does. */
+export function getServerSchemaErrors(schemaName, value) {
+  ajv.validate(`openapi#/components/schemas/${schemaName}`, value);
+  return ajv.errors;
 }

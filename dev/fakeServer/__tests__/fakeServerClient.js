@@ -1,14 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { join } from "node:path";
-
-import addFormats from "ajv-formats";
-import Ajv from "ajv/dist/2020";
+import { basename, join } from "node:path";
 
 import openApi from "../../../server/openapi.json";
+import { createEmail } from "../../testing/apiServer";
+import { getServerSchemaErrors } from "../../testing/serverSchemas";
 
-const ajv = addFormats(new Ajv({ strictSchema: false }));
-ajv.addSchema(openApi, "openapi");
+export const SIGN_IN_CODE = "123456";
 
 /** Asserts that the OpenAPI file declares this status, body and error code for the route. */
 function expectDeclaredResponse(method, path, { status, body }) {
@@ -17,8 +15,8 @@ function expectDeclaredResponse(method, path, { status, body }) {
 
   const { content, description } = responses[status];
   if (content) {
-    ajv.validate(`openapi${content["application/json"].schema.$ref}`, body);
-    expect(ajv.errors).toBeNull();
+    const schemaName = basename(content["application/json"].schema.$ref);
+    expect(getServerSchemaErrors(schemaName, body)).toBeNull();
   }
   if (status >= 400) {
     expect(description).toContain(`\`${body.error}\``);
@@ -63,8 +61,8 @@ export function setUpFakeServer(environment = {}) {
   }
 
   /** Returns the bearer token of `email`, which by default is a new account. */
-  async function signIn(email = `${crypto.randomUUID()}@example.com`) {
-    const json = { email, code: "123456" };
+  async function signIn(email = createEmail()) {
+    const json = { email, code: SIGN_IN_CODE };
     return (await sendRequest("POST", "/auth/verify", { json })).body.token;
   }
 

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { recordsArbitrary } from "../../../../dev/testing/recordArbitraries";
 import {
   SERVER_SCHEMAS,
-  matchesServerSchema,
+  getServerSchemaErrors,
 } from "../../../../dev/testing/serverSchemas";
 import { RECORD_KINDS } from "../../records";
 import { RECORD_SCHEMAS } from "../recordSchemas";
@@ -63,22 +63,22 @@ const getSchemaName = (kind) =>
 const getSampleRecords = (kind) => SAMPLES.flatMap((records) => records[kind]);
 const isContainer = (value) => typeof value === "object" && value !== null;
 
-/** Returns `{ path, replace }` for each nested field of `container`. `replace` returns a changed copy. */
+/** Returns `{ path, replaceValue }` for each nested field of `container`. `replaceValue` returns a changed copy. */
 function listFields(container) {
   return Object.entries(container).flatMap(([key, value]) => {
     const isArray = Array.isArray(container);
     const path = isArray ? "[]" : `.${key}`;
-    const replace = (newValue) =>
+    const replaceValue = (newValue) =>
       isArray
         ? container.with(key, newValue)
         : { ...container, [key]: newValue };
     const nestedFields = (isContainer(value) ? listFields(value) : []).map(
       (field) => ({
         path: path + field.path,
-        replace: (newValue) => replace(field.replace(newValue)),
+        replaceValue: (newValue) => replaceValue(field.replaceValue(newValue)),
       }),
     );
-    return [{ path, replace }, ...nestedFields];
+    return [{ path, replaceValue }, ...nestedFields];
   });
 }
 
@@ -89,11 +89,15 @@ function compareSchemas(kind, values) {
       .flatMap(listFields)
       .map((field) => [field.path, field]),
   );
-  return [...fieldsByPath.values()].flatMap(({ path, replace }) =>
+  return [...fieldsByPath.values()].flatMap(({ path, replaceValue }) =>
     values.map((value) => ({
       change: `${path} = ${String(value).slice(0, 30)}`,
-      isValidInBackup: RECORD_SCHEMAS[kind].safeParse(replace(value)).success,
-      isValidOnServer: matchesServerSchema(getSchemaName(kind), replace(value)),
+      isValidInBackup: RECORD_SCHEMAS[kind].safeParse(replaceValue(value))
+        .success,
+      isValidOnServer: !getServerSchemaErrors(
+        getSchemaName(kind),
+        replaceValue(value),
+      ),
     })),
   );
 }
