@@ -21,7 +21,8 @@ correction.
 - `id` is "t1", "t2", ... in `tasks` and "w1", "w2", ... in `wins`.
 - `title` keeps the person's words, language and spelling, including any date in the line. Remove \
 only bullets, numbering and the marks described below.
-- Lines indented under a task are its `steps`. A remark that is not an action is its `note`.
+- Lines indented under a task are its `steps`. A finished one stays in `steps`, after "[x] ", \
+and is not a win. A remark that is not an action is its `note`.
 - A list title ("To do", "This week") is neither an item nor a header.
 
 # Marks

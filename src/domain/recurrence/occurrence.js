@@ -1,4 +1,5 @@
 import { v5 as createNameBasedUuid } from "uuid";
+import { getOccurrenceSourceFingerprint } from "../capture/duplicates/sourceFingerprint";
 import { toDateString } from "../dates";
 import { getDeadlineDate } from "../deadlines";
 import { getDeadlineWeekStart } from "../deferral";
@@ -25,7 +26,17 @@ export function buildNextOccurrence(task, { today, openWeek, weekStartsOn }) {
       : null;
 
   return {
-    task: [{ id, title, zone, recurrenceRule, deadline, deferredUntil }],
+    task: [
+      {
+        id,
+        title,
+        zone,
+        recurrenceRule,
+        deadline,
+        deferredUntil,
+        sourceFingerprint: getOccurrenceSourceFingerprint(task),
+      },
+    ],
     step: task.steps.map(({ id: stepId, order, text, minutes, origin }) => ({
       id: getNextOccurrenceId(stepId),
       taskId: id,

@@ -59,6 +59,16 @@ describe("completing", () => {
     });
   });
 
+  test("passes on which steps were captured, so a re-scan offers no deleted one", async () => {
+    await updateTask(app, taskId, {
+      sourceFingerprint: "plants water\n>balcony",
+    });
+
+    await setTaskDone(app, taskId, true);
+
+    expect(getStoredTask(app, nextId).sourceFingerprint).toBe(">balcony");
+  });
+
   test("says when the next occurrence is due", async () => {
     await setTaskDone(app, taskId, true);
 
