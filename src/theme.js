@@ -82,6 +82,7 @@ export const themes = {
       successContainer: "#DDEEE5",
       warning: "#855A08",
       warningContainer: "#F7EDD2",
+      selection: "#9A533452",
       scrim: "#14191F73",
     },
     zones: {
@@ -111,6 +112,7 @@ export const themes = {
       successContainer: "#1A3029",
       warning: "#EDC066",
       warningContainer: "#352C17",
+      selection: "#E5AE9252",
       scrim: "#000000A6",
     },
     zones: {

@@ -23,6 +23,8 @@ export function useSyncRefreshControl() {
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
         tintColor={colors.secondaryText}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surfaceVariant}
       />
     );
   }, [app, colors, isSyncEnabled, isRefreshing]);

@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useMemo, useState } from "react";
+import { Screen } from "../components/common/Screen";
 import { SheetHost } from "../components/common/SheetHost";
 import { Toast } from "../components/common/Toast";
 import { useTheme } from "../hooks/useTheme";
@@ -65,6 +66,7 @@ export function Navigation({ children }) {
       ref={navigationRef}
       theme={navigationTheme}
       linking={LINKING}
+      fallback={<Screen />}
       onReady={() => setIsReady(true)}
     >
       <SheetHost>

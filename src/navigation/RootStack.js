@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import { AnalyticsScreen } from "../screens/AnalyticsScreen";
 import { BackupScreen } from "../screens/BackupScreen";
 import { BinScreen } from "../screens/BinScreen";
@@ -19,13 +20,17 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
-// A native modal presentation would cover the sheets and the toast, so only the animation differs.
-const MODAL_OPTIONS = { animation: "slide_from_bottom" };
-
 /** With Metro's inline requires, `getComponent` loads a screen's modules when it first opens. */
 export function RootStack() {
+  // A native modal presentation would cover the sheets and the toast, so only the animation differs.
+  const [pushAnimation, modalAnimation] = useReducedMotion()
+    ? ["fade", "fade"]
+    : ["default", "slide_from_bottom"];
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: pushAnimation }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
       <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
@@ -38,7 +43,7 @@ export function RootStack() {
       <Stack.Screen name="Search" getComponent={() => SearchScreen} />
       <Stack.Screen name="Tags" getComponent={() => TagsScreen} />
       <Stack.Screen name="TaskDetail" getComponent={() => TaskDetailScreen} />
-      <Stack.Group screenOptions={MODAL_OPTIONS}>
+      <Stack.Group screenOptions={{ animation: modalAnimation }}>
         <Stack.Screen name="Focus" getComponent={() => FocusScreen} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
         <Stack.Screen name="Review" getComponent={() => ReviewScreen} />

@@ -9,8 +9,7 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <NavigationHeader title="Privacy" />
-      {/* The page has no control, so a hardware keyboard needs it to be focusable to scroll it. */}
-      <ScreenBody tabIndex={0}>
+      <ScreenBody>
         <Text role="heading" variant="subtitle">
           Your tasks live on your phone
         </Text>

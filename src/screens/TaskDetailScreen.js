@@ -18,5 +18,9 @@ export function TaskDetailScreen({ route }) {
   }
 
   // A reminder can change `taskId` while the screen is open; the key saves and resets the fields.
-  return <Screen key={taskId}>{renderContent()}</Screen>;
+  return (
+    <Screen key={taskId} avoidsKeyboard={false}>
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -13,6 +13,7 @@ import { network } from "./network";
 import { notifier } from "./notifier";
 import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
+import { screenReader } from "./screenReader";
 import { speech } from "./speech";
 import { textSharing } from "./textSharing";
 import { tokenStorage } from "./tokenStorage";
@@ -32,7 +33,10 @@ export function createDeviceServices(apiUrl) {
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     getCurrentTime: () => Date.now(),
-    openConnection: () => openDatabaseAsync("quadrille.db"),
+    // Android closes a cached connection when an earlier handle to it is garbage collected, as
+    // happens after the error boundary restarts the app.
+    openConnection: () =>
+      openDatabaseAsync("quadrille.db", { useNewConnection: true }),
     openSystemSettings: () => Linking.openSettings(),
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(
@@ -47,6 +51,7 @@ export function createDeviceServices(apiUrl) {
     notifier,
     photoPicker,
     photoStorage,
+    screenReader,
     speech,
     textSharing,
     tokenStorage,

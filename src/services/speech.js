@@ -1,19 +1,21 @@
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 
 // The recognizer reports these when it stops after silence, a call or a request to stop.
-const HARMLESS_ERRORS = [
+const IGNORED_ERRORS = [
   "aborted",
   "interrupted",
   "no-speech",
   "speech-timeout",
 ];
 
-/** Returns the start options for the on-device model closest to `locale`, or for the system's service. */
-async function getLanguageOptions(locale) {
+/** Returns the start options for the on-device model closest to `languageTag`, or for the system's service. */
+async function getLanguageOptions(languageTag) {
   const { installedLocales = [] } = recognizer.supportsOnDeviceRecognition()
     ? // The query fails on Android devices whose recognizer does not list its models.
       await recognizer.getSupportedLocales({}).catch(() => ({}))
     : {};
+  // Android appends regional preferences, as in "en-US-u-fw-mon", which no recognizer lists.
+  const [locale] = languageTag.split("-u-");
   const [language] = locale.split("-");
   const installedLocale = installedLocales.includes(locale)
     ? locale
@@ -44,7 +46,7 @@ export const speech = {
         onTranscript(results[0]?.transcript ?? "", isFinal),
       ),
       recognizer.addListener("error", ({ error }) => {
-        if (!HARMLESS_ERRORS.includes(error))
+        if (!IGNORED_ERRORS.includes(error))
           failure = error === "not-allowed" ? "denied" : "unavailable";
       }),
       recognizer.addListener("end", () => {

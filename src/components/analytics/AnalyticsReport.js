@@ -5,6 +5,7 @@ import {
   describeOpenTasks,
 } from "../../domain/weeks/analyticsText";
 import { countTasksByZone } from "../../domain/weeks/statistics";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTagsById } from "../../hooks/useTags";
 import { useBoardTasks } from "../../hooks/useTasks";
@@ -21,8 +22,9 @@ const MAX_TOP_TAG_COUNT = 5;
 
 function Headline({ title, caption }) {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.headline}>
+    <View style={styles.headline}>
       <Text role="heading" variant="subtitle">
         {title}
       </Text>

@@ -42,8 +42,7 @@ export function RestoreSheet({ backup, isRestoring, onRestore, onClose }) {
           message={describeOmittedRecords(backup.invalidPaths)}
         />
       )}
-      {/* Focusable, so that a hardware keyboard can scroll the sheet. */}
-      <RowGroup tabIndex={0}>
+      <RowGroup>
         {CONTENT_ROWS.map(({ countName, icon, label }) => (
           <Row
             key={countName}

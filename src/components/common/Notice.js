@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTheme } from "../../hooks/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -17,6 +18,7 @@ export function Notice({
   onPress,
 }) {
   const styles = useStyles();
+  useAnnouncement(onPress ? null : message);
   const style = [
     styles.notice,
     { backgroundColor: useTheme().colors[`${tone}Container`] },
@@ -32,7 +34,7 @@ export function Notice({
 
   if (!onPress)
     return (
-      <View role="alert" aria-live="polite" style={style}>
+      <View role="alert" style={style}>
         {content}
       </View>
     );

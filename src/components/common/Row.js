@@ -63,7 +63,12 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible={!trailing} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       label={[label, value, description].filter(Boolean).join(", ")}

@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "./Screen.styles";
 
 /** The frame of every screen. It stays inside the safe area and above the keyboard. */
-export function Screen({ isFullWidth = false, children }) {
+export function Screen({
+  isFullWidth = false,
+  avoidsKeyboard = true,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -20,6 +24,7 @@ export function Screen({ isFullWidth = false, children }) {
 
   return (
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
       style={styles.screen}

@@ -1,14 +1,16 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 import { useStyles } from "./TextField.styles";
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+    <Text role="alert" variant="caption" color="danger">
       {message}
     </Text>
   );

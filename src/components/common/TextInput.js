@@ -1,4 +1,4 @@
-import { TextInput as NativeTextInput } from "react-native";
+import { Platform, TextInput as NativeTextInput } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { useStyles } from "./TextInput.styles";
 
@@ -12,6 +12,11 @@ export function TextInput({ label, style, ...props }) {
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.highlight}
+      selectionHandleColor={colors.highlight}
+      // iOS derives the caret and a translucent selection from this color; Android paints it opaque.
+      selectionColor={
+        Platform.OS === "ios" ? colors.highlight : colors.selection
+      }
       keyboardAppearance={isDark ? "dark" : "light"}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}

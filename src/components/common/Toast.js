@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
@@ -10,20 +10,36 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useStyles } from "./Toast.styles";
 
-const TOAST_DURATION_MS = 5000;
+const DURATION_MS = 5000;
+// With a screen reader it takes many swipes to reach Undo.
+const SCREEN_READER_DURATION_MS = 30_000;
 
 export function Toast() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const app = useApp();
   const toast = useAppStore("toast", (state) => state.toast);
+  const [durationMs, setDurationMs] = useState(DURATION_MS);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => hideToast(app), TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
+    AccessibilityInfo.announceForAccessibility(
+      toast.action
+        ? `${toast.message}. ${toast.action.label} available.`
+        : toast.message,
+    );
+    app.services.screenReader
+      .checkIsEnabled()
+      .then((isEnabled) =>
+        setDurationMs(isEnabled ? SCREEN_READER_DURATION_MS : DURATION_MS),
+      );
   }, [app, toast]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(() => hideToast(app), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [app, toast, durationMs]);
 
   function handleActionPress() {
     hideToast(app);

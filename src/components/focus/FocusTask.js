@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { describeStepProgress } from "../../domain/focus";
 import { getNextStep } from "../../domain/tasks";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLayout } from "../../hooks/useLayout";
 import { ScreenBody } from "../common/Screen";
 import { Text } from "../common/Text";
@@ -20,11 +21,13 @@ export function FocusTask({ task, isSelected, onOpenNote }) {
   const heading = step ? step.text : task.title;
   const isLarge = !isCompact && heading.length <= MAX_LARGE_HEADING_LENGTH;
 
+  useAnnouncement(heading);
+
   return (
-    <ScreenBody tabIndex={0} style={styles.body}>
+    <ScreenBody style={styles.body}>
       <View style={styles.summary}>
         <FocusCircle task={task} size={isLarge ? 160 : 88} />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <Text variant="label" color="secondaryText" isCentered>
             {describeStepProgress(task)}
           </Text>

@@ -68,7 +68,7 @@ function ClosedTaskFields({ task }) {
 export function ClosedTask({ task, tagsById }) {
   const styles = useStyles();
   return (
-    <ScreenBody tabIndex={0}>
+    <ScreenBody>
       <View style={styles.titleRow}>
         <ProgressCircle task={task} size={34} />
         <Text

@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { formatDateRange } from "../../domain/dateFormats";
 import { describeFinishedWrapUp } from "../../domain/weeks/wrapUp";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useApp } from "../../hooks/useApp";
 import { useTheme } from "../../hooks/useTheme";
 import { shareClosedWeekWins } from "../../store/winsActions";
@@ -51,9 +51,7 @@ export function WrapUpCelebration({ week, onOpenBoard }) {
   const hasWins = doneTasks.length > 0;
   const { title, message } = describeFinishedWrapUp(week.snapshot.tasks);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <>

@@ -1,9 +1,10 @@
 import * as Haptics from "expo-haptics";
 import * as Network from "expo-network";
-import { AppState, BackHandler, Share } from "react-native";
+import { AccessibilityInfo, AppState, BackHandler, Share } from "react-native";
 import { haptics } from "../haptics";
 import { lifecycle } from "../lifecycle";
 import { network } from "../network";
+import { screenReader } from "../screenReader";
 import { textSharing } from "../textSharing";
 
 jest.mock("expo-haptics");
@@ -62,4 +63,15 @@ test("the completion haptic is light", () => {
   haptics.playImpact();
 
   expect(Haptics.impactAsync).toHaveBeenCalledWith("light");
+});
+
+test("focusView sends the accessibility focus event", () => {
+  const view = {};
+
+  screenReader.focusView(view);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+    view,
+    "focus",
+  );
 });

@@ -12,9 +12,9 @@ jest.mock("expo-speech-recognition", () => ({
   ),
 }));
 
-async function startListening() {
+async function startListening(locale = "en-GB") {
   const listener = {
-    locale: "en-GB",
+    locale,
     onTranscript: jest.fn(),
     onEnd: jest.fn(),
   };
@@ -38,6 +38,14 @@ test.each([
     );
   },
 );
+
+test("ignores the regional preferences in a locale", async () => {
+  await startListening("en-US-u-fw-mon");
+
+  expect(recognizer.start).toHaveBeenLastCalledWith(
+    expect.objectContaining({ lang: "en-US" }),
+  );
+});
 
 test.each([
   ["no-speech", null],

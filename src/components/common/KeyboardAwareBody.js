@@ -1,13 +1,20 @@
 import { useState } from "react";
-import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../../theme";
-import { ScreenFooter } from "../common/Screen";
+import { ScreenFooter } from "./Screen";
 import { useStyles } from "./KeyboardAwareBody.styles";
 
-/** A screen's body and `footer`. The body scrolls the caret above the keyboard and the footer. */
+/**
+ * A body that scrolls the caret above the keyboard, and a `footer` that moves with the keyboard.
+ * Its Screen must set `avoidsKeyboard={false}`, or both would reserve the keyboard's height.
+ */
 export function KeyboardAwareBody({ scrollRef, footer, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -24,11 +31,13 @@ export function KeyboardAwareBody({ scrollRef, footer, children }) {
       >
         {children}
       </KeyboardAwareScrollView>
-      <View
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={styles.footer}
       >
         <ScreenFooter>{footer}</ScreenFooter>
-      </View>
+      </KeyboardStickyView>
     </>
   );
 }
