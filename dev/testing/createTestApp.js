@@ -31,3 +31,12 @@ export async function restartTestApp(app) {
 export function getStoredTask(app, taskId) {
   return app.stores.board.getState().tasksById.get(taskId);
 }
+
+/** Returns the task views on the Board, in Later and in the Bin. */
+export function getStoredTasks(app) {
+  return [...app.stores.board.getState().tasksById.values()];
+}
+
+export function getStoredTags(app) {
+  return [...app.stores.board.getState().tagsById.values()];
+}

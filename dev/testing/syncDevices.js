@@ -6,7 +6,7 @@ import {
   createSilentWebSocket,
   startApiServer,
 } from "./apiServer";
-import { createTestApp } from "./createTestApp";
+import { createTestApp, getStoredTasks } from "./createTestApp";
 
 /**
  * Runs the real server during the calling test file. Its devices are test apps that are offline
@@ -62,8 +62,9 @@ export function getSyncState(app) {
 
 /** Returns the sorted titles of the tasks on the Board, in Later and in the Bin. */
 export function getTaskTitles(app) {
-  const { tasksById } = app.stores.board.getState();
-  return [...tasksById.values()].map((task) => task.title).sort();
+  return getStoredTasks(app)
+    .map((task) => task.title)
+    .sort();
 }
 
 const isPull = ({ method, url }) => method === "get" && url === "/sync";

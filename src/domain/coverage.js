@@ -1,7 +1,9 @@
+import { countDoneItems } from "./tasks";
+
 /** Returns `{ doneCount, totalCount, percent }`. Rounding never yields 0 or 100 for a partly done set. */
 export function getCoverage(tasks) {
   const totalCount = tasks.length;
-  const doneCount = tasks.filter((task) => task.isDone).length;
+  const doneCount = countDoneItems(tasks);
   return { doneCount, totalCount, percent: getPercent(doneCount, totalCount) };
 }
 

@@ -2,7 +2,7 @@ import { getCoverage } from "./coverage";
 import { formatDate } from "./dateFormats";
 import { formatAbsoluteDeadline, isOverdue } from "./deadlines";
 import { isDeferred } from "./deferral";
-import { compareTasks } from "./tasks";
+import { compareTasks, countDoneItems } from "./tasks";
 import { formatCount } from "./text";
 
 const Section = {
@@ -12,17 +12,14 @@ const Section = {
   LATER: "Planned for later",
 };
 
-const countDoneSteps = (task) =>
-  task.steps.filter((step) => step.isDone).length;
-
 function getSection(task, calendar) {
   if (task.isDone) return Section.DONE;
   if (isDeferred(task, calendar)) return Section.LATER;
-  return countDoneSteps(task) > 0 ? Section.IN_PROGRESS : Section.OPEN;
+  return countDoneItems(task.steps) > 0 ? Section.IN_PROGRESS : Section.OPEN;
 }
 
 function describeSteps(task) {
-  const doneCount = countDoneSteps(task);
+  const doneCount = countDoneItems(task.steps);
   if (task.isDone || doneCount === 0) return null;
   return `${doneCount} of ${formatCount(task.steps.length, "step")} done`;
 }

@@ -2,12 +2,15 @@ import { countDaysBetween } from "./dates";
 import { getDeadlineDate } from "./deadlines";
 import { Zone } from "./zones";
 
+/** Returns how many of the tasks or steps in `items` are done. */
+export function countDoneItems(items) {
+  return items.filter((item) => item.isDone).length;
+}
+
 /** Returns the filled share of the task's progress circle, from 0 to 1. */
 export function getTaskProgress({ isDone, steps }) {
   if (isDone) return 1;
-  return steps.length === 0
-    ? 0
-    : steps.filter((step) => step.isDone).length / steps.length;
+  return steps.length === 0 ? 0 : countDoneItems(steps) / steps.length;
 }
 
 export function getNextStep(task) {
@@ -18,7 +21,7 @@ export function areAllStepsDone({ steps }) {
   return steps.length > 0 && steps.every((step) => step.isDone);
 }
 
-export const MIN_FLAGGED_ROLLOVER_COUNT = 2;
+const MIN_FLAGGED_ROLLOVER_COUNT = 2;
 
 export function isFlagged(task) {
   return !task.isDone && task.rolloverCount >= MIN_FLAGGED_ROLLOVER_COUNT;

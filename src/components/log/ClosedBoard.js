@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { groupTasksByZone } from "../../domain/board";
 import { toDateString } from "../../domain/dates";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
+import { countDoneItems } from "../../domain/tasks";
 import { ZONES } from "../../domain/zones";
 import { useApp } from "../../hooks/useApp";
 import { TaskCard } from "../board/TaskCard";
@@ -21,7 +22,7 @@ const EMPTY_ZONE_TEXT = {
 function ClosedWeekChips({ week }) {
   const { locale } = useApp().services;
   const { tasks } = week.snapshot;
-  const doneCount = tasks.filter((task) => task.isDone).length;
+  const doneCount = countDoneItems(tasks);
   const openCount = tasks.length - doneCount;
   return (
     <ChipRow>

@@ -1,5 +1,6 @@
 import { formatDateRange } from "../../domain/dateFormats";
 import { isWeekLocked } from "../../domain/premium";
+import { countDoneItems } from "../../domain/tasks";
 import { formatCount } from "../../domain/text";
 import { getOpenWeekTitle } from "../../domain/weeks/openWeek";
 import { useApp } from "../../hooks/useApp";
@@ -21,9 +22,7 @@ const MAX_LISTED_WEEK_COUNT = 4;
 export function ExportWinsSheet({ closedWeeks, onClose }) {
   const app = useApp();
   const calendar = useCalendar();
-  const openWeekDoneCount = useBoardTasks().filter(
-    (task) => task.isDone,
-  ).length;
+  const openWeekDoneCount = countDoneItems(useBoardTasks());
   const lastLockedWeek = useLastLockedWeek();
   const unlockedWeeks = closedWeeks.filter(
     (week) => !isWeekLocked(week, lastLockedWeek),

@@ -1,5 +1,6 @@
 import { getPurgeCutoff } from "../bin";
 import { isRevertedOccurrence } from "../recurrence/occurrence";
+import { countDoneItems } from "../tasks";
 
 /** Returns the text of `captures` as a backup holds it. Photos and sorting results are omitted. */
 export function selectPendingText(captures) {
@@ -50,7 +51,7 @@ export function shouldRestoreRecord(kind, record, localRecord, localTask) {
 /** Counts the contents of a backup in the units that the user sees. */
 export function countContents({ records, captures, draftText }) {
   const tasks = records.task.filter((task) => !task.deletedAt);
-  const doneTaskCount = tasks.filter((task) => task.isDone).length;
+  const doneTaskCount = countDoneItems(tasks);
   // The Log shows the records that several devices stored of one week as one.
   const weekKeys = new Set(
     records.week.map((week) => `${week.sequenceNumber} ${week.startDate}`),

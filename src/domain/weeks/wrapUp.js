@@ -2,7 +2,7 @@ import { selectBoardTasks } from "../board";
 import { formatDate, formatDateRange } from "../dateFormats";
 import { countDaysBetween } from "../dates";
 import { isDeferredPastOpenWeek } from "../deferral";
-import { compareTasks, isFlagged } from "../tasks";
+import { compareTasks, countDoneItems, isFlagged } from "../tasks";
 import { formatCount } from "../text";
 import { getNextWeek, getWeekRecency } from "./openWeek";
 
@@ -114,7 +114,7 @@ export function previewWrapUp(tasks, calendar) {
 
 /** Returns `{ title, message }` for a week that has just closed with `tasks`. */
 export function describeFinishedWrapUp(tasks) {
-  const doneCount = tasks.filter((task) => task.isDone).length;
+  const doneCount = countDoneItems(tasks);
   const openCount = tasks.length - doneCount;
   const rolloverMessage =
     openCount > 0

@@ -4,6 +4,7 @@ import {
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast, pressUndo } from "../../../dev/testing/toasts";
 import { writeRecords } from "../../db/records";
 import {
   deleteTask,
@@ -19,7 +20,6 @@ let app;
 let taskId;
 
 const getTask = () => getStoredTask(app, taskId);
-const getToast = () => app.stores.toast.getState().toast;
 
 /** Returns every column of the task, its two steps and its TaskTag. */
 function getRows() {
@@ -89,7 +89,7 @@ describe("restoreTask", () => {
 
   test.each([
     ["Restore", () => restoreTask(app, getTask())],
-    ["Undo", () => getToast().action.onPress()],
+    ["Undo", () => pressUndo(app)],
   ])(
     "%s advances updatedAt of the task and its children",
     async (_, restore) => {
@@ -110,7 +110,7 @@ describe("restoreTask", () => {
     app.services.setCurrentTime(BEFORE_EXPIRY);
     await restoreTask(app, getTask());
 
-    await getToast().action.onPress();
+    await pressUndo(app);
 
     expect(getTask().deletedAt).toBe(deletedAt);
   });
@@ -127,7 +127,7 @@ describe("restoreTask", () => {
 
       await restoreTask(app, getTask());
 
-      expect(getToast().message).toBe(expectedMessage);
+      expect(getToast(app).message).toBe(expectedMessage);
     },
   );
 });

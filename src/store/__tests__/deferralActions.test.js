@@ -3,6 +3,7 @@ import {
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { pressUndo } from "../../../dev/testing/toasts";
 import { getNextWeekStart } from "../../domain/deferral";
 import { getBoardTasks, getCalendar } from "../boardStore";
 import { setTaskDeferral } from "../deferralActions";
@@ -39,7 +40,7 @@ test.each([
 test("Undo returns the task to the Board", async () => {
   await deferToNextWeek();
 
-  await app.stores.toast.getState().toast.action.onPress();
+  await pressUndo(app);
 
   expect(getBoardTasks(app)).toHaveLength(1);
 });

@@ -1,5 +1,9 @@
-import { createTestApp } from "../../../dev/testing/createTestApp";
+import {
+  createTestApp,
+  getStoredTags,
+} from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast } from "../../../dev/testing/toasts";
 import { Zone } from "../../domain/zones";
 import { selectZone } from "../boardStore";
 import { setTagFilter, shareStatusReport } from "../filterActions";
@@ -18,7 +22,7 @@ async function seedLaunchTasks(tasks) {
     app,
     tasks.map((task) => ({ tagNames: ["Launch"], ...task })),
   );
-  const tags = [...app.stores.board.getState().tagsById.values()];
+  const tags = getStoredTags(app);
   return tags.find((tag) => tag.name === "Launch");
 }
 
@@ -129,6 +133,6 @@ describe("shareStatusReport", () => {
 
     await copyReport([{ title: "Book the venue" }]);
 
-    expect(app.stores.toast.getState().toast.message).toMatch(/^Couldn’t/);
+    expect(getToast(app).message).toMatch(/^Couldn’t/);
   });
 });

@@ -5,6 +5,7 @@ import {
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { setUpStubServer } from "../../../dev/testing/stubServer";
+import { pressUndo } from "../../../dev/testing/toasts";
 import { MAX_STEPS_PER_TASK } from "../../domain/limits";
 import { acceptRevision, generatePlan, requestRevision } from "../planActions";
 import { addSteps, setStepDone } from "../stepActions";
@@ -73,7 +74,7 @@ describe("generatePlan", () => {
     await generatePlan(app, taskId);
     await setStepDone(app, getSteps()[2].id, true);
 
-    await app.stores.toast.getState().toast.action.onPress();
+    await pressUndo(app);
 
     expect(getStepTexts()).toEqual(["Outline", "Draft", "Review"]);
   });

@@ -3,6 +3,7 @@ import {
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { pressUndo } from "../../../dev/testing/toasts";
 import { getNextOccurrenceId } from "../../domain/recurrence/occurrence";
 import { deleteTask } from "../binActions";
 import { getBoardTasks } from "../boardStore";
@@ -138,7 +139,7 @@ describe("after completing", () => {
   });
 
   test("Undo removes the next occurrence without leaving it in the Bin", async () => {
-    await app.stores.toast.getState().toast.action.onPress();
+    await pressUndo(app);
 
     expect(getStoredIds()).toEqual([taskId]);
   });

@@ -3,6 +3,7 @@ import {
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { pressUndo } from "../../../dev/testing/toasts";
 import { addSteps, deleteStep, moveStep, updateStep } from "../stepActions";
 
 let app;
@@ -58,7 +59,7 @@ test("a move does not write a step that keeps its index", async () => {
 test("Undo returns a deleted step to its index", async () => {
   await deleteStep(app, getSteps()[1].id);
 
-  await app.stores.toast.getState().toast.action.onPress();
+  await pressUndo(app);
 
   expect(getStepTexts()).toEqual(["A", "B", "C"]);
 });

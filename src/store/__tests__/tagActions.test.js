@@ -1,8 +1,10 @@
 import {
   createTestApp,
+  getStoredTags,
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast, pressUndo } from "../../../dev/testing/toasts";
 import { setTagFilter } from "../filterActions";
 import { retireTag, saveActiveTag } from "../tagActions";
 
@@ -12,23 +14,21 @@ let app;
 let taskId;
 let launchTag;
 
-const getStoredTags = () => [...app.stores.board.getState().tagsById.values()];
 const getLaunchTag = () =>
   app.stores.board.getState().tagsById.get(launchTag.id);
-const getToast = () => app.stores.toast.getState().toast;
 
 beforeEach(async () => {
   app = await createTestApp();
   [taskId] = await seedTasks(app, [
     { title: "Book the venue", tagNames: ["Launch"] },
   ]);
-  [launchTag] = getStoredTags();
+  [launchTag] = getStoredTags(app);
 });
 
 test("creates a tag with a trimmed name", async () => {
   await saveActiveTag(app, { name: " Parent ", ...TAG_FIELDS });
 
-  expect(getStoredTags()).toMatchObject([
+  expect(getStoredTags(app)).toMatchObject([
     { name: "Launch" },
     { name: "Parent", ...TAG_FIELDS },
   ]);
@@ -75,7 +75,7 @@ test("retiring the filter's tag clears the filter", async () => {
 test("Undo reactivates a retired tag", async () => {
   await retireTag(app, launchTag);
 
-  await getToast().action.onPress();
+  await pressUndo(app);
 
   expect(getLaunchTag().retiredAt).toBeNull();
 });
@@ -90,7 +90,9 @@ describe("a retired tag whose name an active tag has taken", () => {
     await saveActiveTag(app, { id: launchTag.id, name: "Launch" });
 
     expect(getLaunchTag().retiredAt).not.toBeNull();
-    expect(getToast().message).toBe("You already have a tag called “launch”.");
+    expect(getToast(app).message).toBe(
+      "You already have a tag called “launch”.",
+    );
   });
 
   test("is reactivated under another name", async () => {

@@ -4,6 +4,7 @@ import {
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast, pressUndo } from "../../../dev/testing/toasts";
 import { Zone } from "../../domain/zones";
 import { moveTask, setTaskDone, updateTask } from "../taskActions";
 
@@ -12,8 +13,6 @@ let app;
 beforeEach(async () => {
   app = await createTestApp();
 });
-
-const getToast = () => app.stores.toast.getState().toast;
 
 test("a completed task is still done after a restart", async () => {
   const [taskId] = await seedTasks(app, [{ title: "Buy milk" }]);
@@ -55,7 +54,7 @@ test("Undo of a move keeps a later edit of another field", async () => {
   await moveTask(app, getStoredTask(app, taskId), Zone.DEMANDS);
   await updateTask(app, taskId, { title: "Buy oat milk" });
 
-  await getToast().action.onPress();
+  await pressUndo(app);
 
   expect(getStoredTask(app, taskId)).toMatchObject({
     zone: Zone.CRITICAL,
@@ -72,5 +71,5 @@ test("a failed write shows an error", async () => {
 
   await updateTask(app, taskId, { title: "Buy oat milk" });
 
-  expect(getToast().message).toMatch("Couldn’t save");
+  expect(getToast(app).message).toMatch("Couldn’t save");
 });

@@ -3,6 +3,7 @@ import {
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { pressUndo } from "../../../dev/testing/toasts";
 import { Zone } from "../../domain/zones";
 import { delegateTask, saveTaskText } from "../taskEditActions";
 
@@ -45,7 +46,7 @@ test("Undo of a delegation restores the zone and removes the name", async () => 
   const task = await seedTask();
   await delegateTask(app, task, "Priya");
 
-  await app.stores.toast.getState().toast.action.onPress();
+  await pressUndo(app);
 
   expect(getStoredTask(app, task.id)).toMatchObject({
     zone: Zone.CRITICAL,

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import {
   createTestApp,
+  getStoredTasks,
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
@@ -11,9 +12,7 @@ import { wrapUpWeek } from "../wrapUpActions";
 
 const getIds = (tasks) => tasks.map((task) => task.id).sort();
 const getBinTasks = (app) =>
-  [...app.stores.board.getState().tasksById.values()].filter(
-    (task) => task.deletedAt,
-  );
+  getStoredTasks(app).filter((task) => task.deletedAt);
 
 const TASK_COMMANDS = {
   complete: {

@@ -1,5 +1,6 @@
 import { createTestApp } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast } from "../../../dev/testing/toasts";
 import { shareClosedWeekWins, shareOpenWeekWins } from "../winsActions";
 import { wrapUpWeek } from "../wrapUpActions";
 
@@ -38,8 +39,6 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-const getToastMessage = () => app.stores.toast.getState().toast.message;
-
 test("shares the open week's done tasks by zone", async () => {
   await seedTasks(app, TASKS);
 
@@ -62,7 +61,7 @@ test("shows a message instead of sharing a week without wins", async () => {
   await shareOpenWeekWins(app);
 
   expect(app.services.textSharing.sharedTexts).toEqual([]);
-  expect(getToastMessage()).toMatch("No wins");
+  expect(getToast(app).message).toMatch("No wins");
 });
 
 test("shows a message when the share sheet fails", async () => {
@@ -73,5 +72,5 @@ test("shows a message when the share sheet fails", async () => {
 
   await shareOpenWeekWins(app);
 
-  expect(getToastMessage()).toMatch("Couldn’t share");
+  expect(getToast(app).message).toMatch("Couldn’t share");
 });

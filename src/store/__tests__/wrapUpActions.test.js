@@ -4,6 +4,7 @@ import {
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getToast } from "../../../dev/testing/toasts";
 import { writeRecords } from "../../db/records";
 import { getClosedWeek, getLog } from "../../db/weeks";
 import { deleteTask, purgeTasks } from "../binActions";
@@ -144,7 +145,7 @@ test("removes the Undo of a completion that it archives", async () => {
 
   await wrapUpWeek(app);
 
-  expect(app.stores.toast.getState().toast).toBeNull();
+  expect(getToast(app)).toBeNull();
 });
 
 test.each([

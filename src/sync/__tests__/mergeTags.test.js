@@ -1,3 +1,7 @@
+import {
+  getStoredTags,
+  getStoredTasks,
+} from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { setUpSyncServer, syncDevices } from "../../../dev/testing/syncDevices";
 import { writeRecords } from "../../db/records";
@@ -16,14 +20,8 @@ function writeTag(device, fields) {
   );
 }
 
-function getStoredTags(device) {
-  return [...device.stores.board.getState().tagsById.values()];
-}
-
 function getTagIdsOfTasks(device) {
-  return [...device.stores.board.getState().tasksById.values()].map(
-    (task) => task.tagIds,
-  );
+  return getStoredTasks(device).map((task) => task.tagIds);
 }
 
 beforeEach(async () => {

@@ -1,4 +1,7 @@
-import { getStoredTask } from "../../../dev/testing/createTestApp";
+import {
+  getStoredTask,
+  getStoredTasks,
+} from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { setUpSyncServer, syncDevices } from "../../../dev/testing/syncDevices";
 import { getNextOccurrenceId } from "../../domain/recurrence/occurrence";
@@ -41,8 +44,7 @@ beforeEach(async () => {
 });
 
 function getOpenTasks(device) {
-  const { tasksById } = device.stores.board.getState();
-  return [...tasksById.values()].filter((task) => !task.isDone);
+  return getStoredTasks(device).filter((task) => !task.isDone);
 }
 
 function expectOpenTasksOnBothDevices(expectedTasks) {
