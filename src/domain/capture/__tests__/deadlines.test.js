@@ -18,6 +18,13 @@ test.each([
   ["end of month", "2027-01-31"],
   ["by end of Q1", "2027-03-31"],
   ["in two weeks", "2027-01-25"],
+  ["the week after next", "2027-01-25"],
+  ["before 5 March", "2027-03-05"],
+  ["by 5 May", "2027-05-05"],
+  ["at 5 March 3", "2027-03-03T17:00"],
+  ["by 15 Feb 27", "2027-02-15"],
+  ["on the first Monday of February", "2027-02-01"],
+  ["by the last Friday in March", "2027-03-26"],
   ["in 5 business days", "2027-01-18"],
   ["in twenty days", "2027-01-31"],
   ["in 20 minutes", "2027-01-11T09:20"],
@@ -109,6 +116,9 @@ test.each([
   "Read https://example.com/2026/3/14-notes",
   "Increase the font size by 2",
   "Pay by Feb 30",
+  "Gym mon wed fri",
+  "Office hours Tue/Thu 2-3pm",
+  "Lectures MWF 10:00",
 ])("finds no deadline in %j", (title) => {
   expect(getItems(title)).toMatchObject([{ title, deadline: null }]);
 });
@@ -122,6 +132,8 @@ test.each([
   ["dinner at 8", "Dinner", "2027-01-11T20:00"],
   ["wake up at 6", "Wake up", "2027-01-12T06:00"],
   ["stop by Friday", "Stop by", "2027-01-15"],
+  ["check in Sun 6:15 a.m.", "Check in", "2027-01-17T06:15"],
+  ["quiz 2 Feb 28", "Quiz 2", "2027-02-28"],
 ])("removes only the deadline from %j", (text, title, deadline) => {
   expect(getItems(text)).toMatchObject([{ title, deadline }]);
 });
@@ -130,6 +142,8 @@ test.each([
   ["Prep for Thursday's meeting", "2027-01-14"],
   ["Conference Mar 3-5", "2027-03-03"],
   ["Friday agenda", "2027-01-15"],
+  ["Call the vet Thu or Fri", "2027-01-14"],
+  ["Essay due Jan 15, 5pm EST", "2027-01-15T17:00"],
 ])("keeps the date in %j, where it is part of the title", (title, deadline) => {
   expect(getItems(title)).toMatchObject([{ title, deadline }]);
 });

@@ -211,3 +211,7 @@ describe("typing a task that is not open", () => {
     },
   );
 });
+
+test("a fingerprint omits a closing remark on low priority", () => {
+  expect(createFingerprint("clean garage (not urgent)")).toBe("clean garage");
+});

@@ -172,3 +172,22 @@ test.each([
     { title: "Buy milk", deadline: null, note: expect.stringContaining("Sam") },
   ]);
 });
+
+test("removes the letter o where it is the bullet of several lines", () => {
+  expect(getTitles("o mow lawn\no oil chain")).toEqual([
+    "Mow lawn",
+    "Oil chain",
+  ]);
+});
+
+test("reads a plain header above one bullet where other groups have the same form", () => {
+  const items = getItems(
+    "Garden\n- mow lawn\n- rake leaves\n\nBike\n- oil chain",
+  );
+
+  expect(items.map((item) => item.tagNames[0])).toEqual([
+    "Garden",
+    "Garden",
+    "Bike",
+  ]);
+});

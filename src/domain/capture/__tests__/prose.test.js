@@ -80,3 +80,10 @@ test("removes a lead-in that follows a date", () => {
     { title: "Call Sam", deadline: "2027-01-12" },
   ]);
 });
+
+test.each(["The site is down, fix right now", "Passport expires, renew soon"])(
+  "keeps a verb without an object with its clause in %j",
+  (text) => {
+    expect(getTitles(text)).toEqual([text]);
+  },
+);

@@ -89,3 +89,10 @@ describe("classifyTask", () => {
     expect(classifyTask(context.tasks[0], context).zone).toBe(4);
   });
 });
+
+test.each([
+  ["call Ana", 2],
+  ["buy stamps", 3],
+])("under an important header sorts %j into zone %i", (line, zone) => {
+  expect(getItems(`Fundraising:\n${line}`)).toMatchObject([{ zone }]);
+});

@@ -1,3 +1,4 @@
+import { TIME_ZONES } from "../words/dates";
 import {
   BACK_REFERENCES,
   COORDINATED_PAIRS,
@@ -8,6 +9,7 @@ import {
   PREPOSITIONS,
   SHOP_NOUNS,
   SUBORDINATORS,
+  TIME_ADVERBS,
 } from "../words/prose";
 import {
   CAUSATIVE_VERBS,
@@ -54,14 +56,20 @@ function isComplete({ text, words, hasIntent }) {
   );
 }
 
-/** "Sign it" and "send to Sam" take their object from the previous clause. */
+/** "Sign it", "send to Sam" and "renew soon" take their object from the previous clause. */
 function refersBack({ words }) {
   const hasNoObject =
     words[1] === "to" || (words.length === 2 && PARTICLES.has(words[1]));
   return (
     (TRANSFER_VERBS.has(words[0]) && hasNoObject) ||
+    (!TASK_NOUNS.has(words[0]) && TIME_ADVERBS.has(words.slice(1).join(" "))) ||
     words.slice(0, 3).some((word) => BACK_REFERENCES.has(word))
   );
+}
+
+/** Returns whether the clause is only a time with its zone: "5pm EST". */
+function isZonedTime({ text, words }) {
+  return /^\d/.test(text) && words.length <= 4 && TIME_ZONES.has(words.at(-1));
 }
 
 /** "Call the bank and ask about fees" and "go to the shop and buy milk" are one task each. */
@@ -134,6 +142,7 @@ export function isTaskBoundary(left, separator, right, sentence) {
   if (
     !isComplete(left) ||
     right.words.length === 0 ||
+    isZonedTime(right) ||
     isFiller(right.text) ||
     refersBack(right)
   )

@@ -1,3 +1,4 @@
+import { readDocument } from "./readDocument";
 import { createEntry, inheritFields, readEntries } from "./readEntries";
 import { readHeading } from "./readHeading";
 import { readLines } from "./readLines";
@@ -72,7 +73,7 @@ function addChildLine(entry, line, index, childLines) {
     line.heading?.isOnlyDay &&
     !childLines.some((other) => other !== line && other.heading?.isOnlyDay);
   if (isSoleDay && !entry.scheduleText)
-    return inheritFields(entry, line.heading);
+    return inheritFields(entry, { ...line.heading, note: line.note });
   const { text, isDone, isUrgent } = readMarks(line.text);
   if (!text) return inheritFields(entry, { isDone, isUrgent });
   return inheritFields(
@@ -137,9 +138,8 @@ function resolveHeadings({ headingLines, taskLines }, previousHeadings) {
   return { headings, orphanLines };
 }
 
-/** Returns the entries of a capture in their written order. See `createEntry` for their fields. */
-export function parseOutline(text, context) {
-  const lines = readTables(readLines(text), context).map(
+function readOutline(documentLines, context) {
+  const lines = readTables(documentLines, context).map(
     (line, index, allLines) => ({
       ...line,
       heading: readHeading(allLines, index, context),
@@ -172,4 +172,15 @@ export function parseOutline(text, context) {
   return entries.length > 0
     ? entries
     : lines.filter((line) => line.heading).map(createHeadingEntry);
+}
+
+/** Returns the entries of a capture in their written order. See `createEntry` for their fields. */
+export function parseOutline(text, context) {
+  const { lines, note, courseCode } = readDocument(readLines(text));
+  return readOutline(lines, context).map((entry, index) =>
+    inheritFields(entry, {
+      header: courseCode,
+      note: index === 0 ? note : null,
+    }),
+  );
 }

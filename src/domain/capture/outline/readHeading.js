@@ -26,6 +26,7 @@ const LEADING_MARK = /^(?:\* |\[x\]|[☑☒])/i;
 const UPPER_CASE_NAME = /^[A-Z][A-Z &/]+$/;
 const UNAMBIGUOUS_TITLE_WORD = /todo|task|list|dump|week|day|tomorrow/;
 const WEEK_TITLE = /^(?:week (?:of|commencing|starting|beginning)|w c) .*\d/;
+const WEEK_NUMBER = /^week \d+$/;
 const POSSESSIVE_DAY = /^(\w+day|tomorrow)['’]s\b/i;
 
 /** Returns the form in which headings and table cells are looked up in word lists. */
@@ -72,7 +73,11 @@ export function classifyHeading(name, context) {
   const remainingLabel = normalizeLabel(
     schedule.remainingText.replace(schedule.deadlineText, ""),
   );
-  if (!remainingLabel || isListTitle(remainingLabel))
+  if (
+    !remainingLabel ||
+    isListTitle(remainingLabel) ||
+    WEEK_NUMBER.test(remainingLabel)
+  )
     return { kind: "day", scheduleText, isUrgent, isOnlyDay: !remainingLabel };
   return {
     kind: "project",
@@ -104,7 +109,7 @@ export function isNounPhrase(text) {
   );
 }
 
-function isListItem(line) {
+export function isListItem(line) {
   return line.hasBullet || Boolean(line.row) || LEADING_MARK.test(line.text);
 }
 
@@ -125,6 +130,27 @@ function precedesList(lines, index) {
       (line) => isListItem(line) && line.indent <= lines[index].indent + 1,
     ) &&
     nextLines.some((line) => !readMarks(line.text).isDone)
+  );
+}
+
+function startsBulletedBlock(line, index, lines) {
+  return (
+    line.followsBlankLine &&
+    !isListItem(line) &&
+    Boolean(lines[index + 1]?.hasBullet) &&
+    lines[index + 1].indent <= line.indent + 1
+  );
+}
+
+/** A line above one bullet is a heading if another such line precedes a longer list. */
+function precedesShortList(lines, index) {
+  return (
+    startsBulletedBlock(lines[index], index, lines) &&
+    lines.some(
+      (line, otherIndex) =>
+        startsBulletedBlock(line, otherIndex, lines) &&
+        precedesList(lines, otherIndex),
+    )
   );
 }
 
@@ -180,6 +206,7 @@ function readUnmarkedHeading(lines, index, context) {
   const startsList =
     line.isBold ||
     precedesList(lines, index) ||
+    precedesShortList(lines, index) ||
     isUpperCaseHeading(lines, index);
   if (isUrgent) return null;
   if (heading.kind !== "project")

@@ -9,8 +9,9 @@ import { removeBold, removeBullet } from "./readMarks";
 const TAB_WIDTH = 4;
 // Under a heading, or under the header row of a Markdown table.
 const UNDERLINE = /^[|: ]{0,3}[-=—–─═][-=—–─═|: ]+$/;
-// Word exports its second-level bullet as the letter o.
+// Word exports its second-level bullet as the letter o. Before a space, one "o" may be a word.
 const WORD_BULLET = /^(\s*)o\t/;
+const SPACED_WORD_BULLET = /^([ \t]*)o /gm;
 const CODE_FENCE = /^```\w*$/;
 // A spreadsheet quotes a cell that contains a line break.
 const QUOTED_CELL = /\t"[^"\t]{1,1000}"(?=\t|$)|^"[^"\t]{1,1000}"(?=\t)/gm;
@@ -41,8 +42,13 @@ function splitInlineList(rawText) {
   return isNumberedInOrder ? parts : [rawText];
 }
 
+function replaceSpacedWordBullets(text) {
+  const bulletCount = text.match(SPACED_WORD_BULLET)?.length ?? 0;
+  return bulletCount > 1 ? text.replace(SPACED_WORD_BULLET, "$1• ") : text;
+}
+
 function splitLines(text) {
-  return removeInvisibleCharacters(text)
+  return replaceSpacedWordBullets(removeInvisibleCharacters(text))
     .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]/g, " "))
     .split(LINE_BREAK)
     .flatMap(splitInlineList);

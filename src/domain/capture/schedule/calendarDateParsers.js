@@ -1,9 +1,11 @@
 import { addMonths } from "date-fns/addMonths";
+import { addWeeks } from "date-fns/addWeeks";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isExists } from "date-fns/isExists";
 import { setDay } from "date-fns/setDay";
 
 import { createExactTime, createParser, Requires } from "./createParser";
+import { getNextMonthStart, getWeekdayOnOrAfter } from "./dateArithmetic";
 import {
   DAY_NUMBER,
   DIGIT_ORDINAL,
@@ -16,6 +18,7 @@ import {
   WEEKDAY,
   WORD_ORDINAL,
 } from "./patterns";
+import { readSurroundings } from "./readSurroundings";
 
 // A date without a year that passed longer ago than this means next year.
 const MAX_OVERDUE_DAYS = 45;
@@ -34,6 +37,8 @@ const ISO_TIME = "[T ]00:00:00|T([01]\\d|2[0-3]):([0-5]\\d)(?::\\d\\d)?";
 
 const MONTH_THEN_DAY = `(${MONTH})\\.? ?(?:the )?(${DAY})${NOT_A_TIME}(${RANGE_END})?${OPTIONAL_YEAR}`;
 const DAY_THEN_MONTH = `(?:the )?(${LEADING_DAY})([-–]${DAY})?(?: of |\\.? |-)?(${MONTH})${NO_FOLLOWING_DAY}${YEAR_AFTER_MONTH}`;
+const DAY_MONTH_SHORT_YEAR = `(${DAY}) (${MONTH}) ['’]?([23]\\d)${NOT_A_TIME}`;
+const WEEKDAY_OF_MONTH = `(?:the )?(first|second|third|fourth|1st|2nd|3rd|4th|last) (${WEEKDAY}) (?:of|in) (${MONTH})`;
 const ISO_DATE = `(${YEAR})[-/.](\\d\\d?)[-/.](\\d\\d?)(?:${ISO_TIME})?`;
 const SLASH_DATE = `(\\d\\d?)/(\\d\\d?)(?:/(${YEAR}|\\d\\d))?`;
 const HYPHENATED_DATE = `(\\d\\d?)-(\\d\\d?)-(${YEAR}|\\d\\d)`;
@@ -112,6 +117,31 @@ function readDayThenMonth(match, { now }) {
   return readMonthNameDate({ year, month, day, rangeEnd }, now);
 }
 
+/** In a title, "2 Feb 28" is a number and February 28, unless a preposition precedes it. */
+function readDayMonthShortYear(match, { now, isKnownSchedule }) {
+  const [, day, month, year] = match;
+  const { preposition } = readSurroundings(
+    match.input,
+    match.index,
+    match.index,
+  );
+  return isKnownSchedule || preposition
+    ? readMonthNameDate({ year, month, day }, now)
+    : null;
+}
+
+/** Reads "first Monday of February" and "last Friday in March". */
+function readWeekdayOfMonth([, position, weekday, month], { now }) {
+  const monthStart = getNextMonthStart(now, parseMonthIndex(month));
+  const earliestDate = /^last$/i.test(position)
+    ? addWeeks(addMonths(monthStart, 1), -1)
+    : addWeeks(monthStart, parseNumber(position) - 1);
+  return {
+    requires: Requires.NOTHING,
+    date: getWeekdayOnOrAfter(earliestDate, parseWeekday(weekday)),
+  };
+}
+
 function readIsoDate([, year, month, day, hour, minute], { now }) {
   const date = createDate(year, month - 1, Number(day), now);
   const time = hour && createExactTime(Number(hour), Number(minute));
@@ -175,6 +205,8 @@ function readWeekdayAndDay([, name, dayText], { now, weekStartsOn }) {
 export const calendarDateParsers = [
   createParser(MONTH_THEN_DAY, readMonthThenDay),
   createParser(DAY_THEN_MONTH, readDayThenMonth),
+  createParser(DAY_MONTH_SHORT_YEAR, readDayMonthShortYear),
+  createParser(WEEKDAY_OF_MONTH, readWeekdayOfMonth),
   createParser(ISO_DATE, readIsoDate),
   createNumericParser(SLASH_DATE, getSlashDateRequirement),
   createNumericParser(HYPHENATED_DATE, getHyphenatedDateRequirement),

@@ -24,7 +24,7 @@ export function createExactTime(hour, minute) {
  * Returns a chrono parser for the case-insensitive pattern `source`.
  *
  * `readMatch(match, options)` returns null or `{ requires, date, keepInTitle, ...components }`, with
- * chrono's component names. `options` is `{ now, locale, weekStartsOn }`.
+ * chrono's component names. `options` is `{ now, locale, weekStartsOn, isKnownSchedule }`.
  */
 export function createParser(source, readMatch) {
   const pattern = new RegExp(`\\b(?:${source})(?![a-z\\d])`, "i");

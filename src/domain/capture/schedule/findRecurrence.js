@@ -26,6 +26,9 @@ const UNSUPPORTED_RECURRENCE = compilePattern(
   createAlternation([
     `${EVERY} (?:other|\\d+|${NUMBER_WORD}|${ORDINAL}) (?:day|week|month|${WEEKDAY})s?(?: on ${WEEKDAY}s?)?`,
     `${REPEATED_WEEKDAY}(?:${WEEKDAY_SEPARATOR}${WEEKDAY}s?\\b){1,6}`,
+    `${WEEKDAY}(?:/${WEEKDAY}\\b){1,6}`,
+    `${WEEKDAY}(?:${WEEKDAY_SEPARATOR}${WEEKDAY}\\b){2,6}`,
+    "mwf|m/w/f|tth|t/th|tuth",
     `(?:${ORDINAL}|last) ${WEEKDAY} of (?:${EVERY}|the) month`,
     "(?:twice|times|bi)[ -](?:weekly|monthly)",
   ]),

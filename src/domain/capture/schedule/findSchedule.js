@@ -18,6 +18,8 @@ const MAX_SEARCH_LENGTH = 1000;
 // An offset that changes the weekday, the day of the month and the month.
 const COMPARISON_OFFSET_DAYS = 38;
 const QUOTATION = / ["“][^"“”]{1,80}["”]/g;
+// In "Week 5 (Feb 8): exam Feb 10", the first date only labels the week.
+const WEEK_LABEL = /^week \d+[ (,:–-]+$/i;
 
 // chrono's default parsers are left out: they find dates in "sat nav" and "read for 30 min".
 const chrono = new Chrono({
@@ -25,7 +27,7 @@ const chrono = new Chrono({
   refiners,
 });
 
-/** Returns `{ result, start, end, hasDueKeyword, isRemovable }` for each date or time in `text`. */
+/** Returns `{ result, start, end, hasDueKeyword, isRemovable, isWeekLabel }` for each date or time. */
 function findPhrases(
   text,
   { capturedAt, locale, weekStartsOn },
@@ -42,6 +44,7 @@ function findPhrases(
       end,
       hasDueKeyword,
       isRemovable: !isPartOfTitle(result, surroundings),
+      isWeekLabel: WEEK_LABEL.test(text.slice(0, result.index)),
     };
   });
 }
@@ -54,6 +57,9 @@ function selectPhrases(phrases) {
   const datePhrase =
     datePhrases.find(
       ({ hasDueKeyword, isRemovable }) => hasDueKeyword && isRemovable,
+    ) ??
+    datePhrases.find(
+      ({ isRemovable, isWeekLabel }) => isRemovable && !isWeekLabel,
     ) ??
     datePhrases.find(({ isRemovable }) => isRemovable) ??
     datePhrases[0];
@@ -94,6 +100,9 @@ function parseSchedule(text, context, isKnownSchedule) {
   const results = phrases.map(({ result }) => result);
   const dateResult = results.find(({ start }) => start.isCertain("day"));
   const timeResult = results.find(({ start }) => start.isCertain("hour"));
+  // The time of an unsupported repeat is not a time today.
+  if (repeat && !recurrence && !dateResult) return null;
+
   const deadlineText = joinParts(
     [
       ...results.map((result) => result.text),

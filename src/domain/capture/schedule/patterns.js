@@ -1,5 +1,3 @@
-import { parseDate } from "chrono-node/en";
-
 import {
   END_OF_DAY_PHRASES,
   MONTH_SPELLINGS,
@@ -65,13 +63,4 @@ export function parseNumber(text) {
   if (/^\d/.test(text)) return parseInt(text, 10);
   const word = text.toLowerCase().replace("-", " ");
   return Math.max(NUMBER_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word)) + 1;
-}
-
-/** Returns `date` plus a duration such as "3 days", "twenty minutes" or "half an hour". */
-export function addDuration(date, duration) {
-  const words = duration.toLowerCase().replace("wk", "week").split(" ");
-  return parseDate(
-    `in ${words.map((word) => ROUND_NUMBERS[word] ?? word).join(" ")}`,
-    date,
-  );
 }

@@ -16,6 +16,7 @@ const JOINED_BEFORE = /(?:[a-z\dÀ-ž/\\_#$€£=~+]|\S[-–.@]|\d[:,])$/i;
 const JOINED_AFTER = /^(?:[À-ž/\\_%"”=~+°]|[-–.@][a-z\d]|[:,]\d)/i;
 const PHRASE_GAP =
   /^[,.]? ?(?:\(|[-–—@] ?|(?:at|on|by|before|around|from) )?$/i;
+const FOLLOWING_TIME = /^ \d\d?(?::\d\d| ?[ap]\.?m\b)/i;
 const COMPONENT_NAMES = [
   "year",
   "month",
@@ -52,8 +53,9 @@ function hasOtherMeaning(text, result) {
   );
   const words = splitWords(result.text);
   const isOnlyNumbers = !/[a-z]|\d{4}/i.test(result.text);
+  const isBeforeTime = FOLLOWING_TIME.test(text.slice(getEndIndex(result)));
   return (
-    NON_DATE_WORD_PAIRS.has(`${previousWord} ${words[0]}`) ||
+    (!isBeforeTime && NON_DATE_WORD_PAIRS.has(`${previousWord} ${words[0]}`)) ||
     NON_DATE_WORD_PAIRS.has(`${words.at(-1)} ${nextWord}`) ||
     (isOnlyNumbers && NUMBER_LABELS.has(previousWord)) ||
     (/\d$/.test(result.text) && UNITS.has(nextWord)) ||

@@ -7,6 +7,7 @@ import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
 import { lastDayOfQuarter } from "date-fns/lastDayOfQuarter";
 import { lastDayOfWeek } from "date-fns/lastDayOfWeek";
 import { lastDayOfYear } from "date-fns/lastDayOfYear";
+import { min } from "date-fns/min";
 import { nextDay } from "date-fns/nextDay";
 import { previousDay } from "date-fns/previousDay";
 import { setDay } from "date-fns/setDay";
@@ -21,6 +22,10 @@ import { createAlternation } from "../words/wordList";
 import { createParser, Requires } from "./createParser";
 import {
   addDuration,
+  getNextMonthStart,
+  getWeekdayOnOrAfter,
+} from "./dateArithmetic";
+import {
   COUNT,
   MONTH,
   NUMBER_WORD,
@@ -37,10 +42,6 @@ const END_OF = "(?:the )?(?:end[ -]of|last day of)[ -](?:the |this )?";
 const DAY_SPAN = `${COUNT} (?:day|week|wk|month)s?`;
 const VAGUE_PREFIX = "(?:later |sometime |some time |early )?";
 
-function getWeekdayOnOrAfter(date, weekday) {
-  return date.getDay() === weekday ? date : nextDay(date, weekday);
-}
-
 function getWeekdayOfNextWeek({ now, weekStartsOn }, weekday) {
   return setDay(addWeeks(now, 1), weekday, { weekStartsOn });
 }
@@ -56,9 +57,7 @@ function getWeekend({ now }) {
 }
 
 function getNextMonthEnd(now, monthIndex) {
-  return lastDayOfMonth(
-    addMonths(now, (monthIndex - now.getMonth() + 12) % 12),
-  );
+  return lastDayOfMonth(getNextMonthStart(now, monthIndex));
 }
 
 /** Rows of `[source, requires, getDate(options, match)]`. */
@@ -143,7 +142,11 @@ const RELATIVE_PHRASES = [
     Requires.ADVERBIAL_POSITION,
     (options) => getWeekdayOfNextWeek(options, SATURDAY),
   ],
-  ["in a fortnight", Requires.CLAUSE_END, ({ now }) => addWeeks(now, 2)],
+  [
+    "in a fortnight|(?:the )?week after next",
+    Requires.CLAUSE_END,
+    ({ now }) => addWeeks(now, 2),
+  ],
   [
     `${VAGUE_PREFIX}ne?xt (week|wk|month)`,
     Requires.CLAUSE_END,
@@ -187,6 +190,18 @@ const weekdayParser = createParser(
   },
 );
 
+// The earlier day is the deadline, and the title keeps the choice.
+const weekdayChoiceParser = createParser(
+  `(${WEEKDAY}) or (${WEEKDAY})`,
+  ([, ...names], { now }) => ({
+    requires: Requires.ADVERBIAL_POSITION,
+    date: min(
+      names.map((name) => getWeekdayOnOrAfter(now, parseWeekday(name))),
+    ),
+    keepInTitle: true,
+  }),
+);
+
 // These have no date of their own: "EOD Friday" is Friday, and "EOD" alone is today.
 const endOfDayParsers = [
   createParser(`(?:the )?${createAlternation(END_OF_DAY_PHRASES)}`, () => ({
@@ -199,6 +214,7 @@ const endOfDayParsers = [
 
 export const relativeDateParsers = [
   weekdayParser,
+  weekdayChoiceParser,
   ...endOfDayParsers,
   ...RELATIVE_PHRASES.map(([source, requires, getDate]) =>
     createParser(source, (match, options) => ({

@@ -3,11 +3,12 @@ import { parse } from "chrono-node/en";
 import { splitWords } from "../strings";
 import { AMOUNT_VERBS } from "../words/dates";
 import { createExactTime, createParser, Requires } from "./createParser";
+import { addDuration } from "./dateArithmetic";
 import {
-  addDuration,
   COUNT,
   DAY_PART,
   MERIDIEM,
+  MONTH,
   NUMBER_WORD,
   parseNumber,
 } from "./patterns";
@@ -30,6 +31,8 @@ const SPOKEN_MINUTES = {
 
 const OPTIONAL_SPOKEN_MINUTE = "(?: (fifteen|thirty|forty five))?";
 const NO_TIME_SUFFIX = `(?![:.]\\d| ?${MERIDIEM}| o['’]?clock)`;
+// "By 5 March" is a date, but "at 5 March 3" is a time and a date.
+const NOT_A_DAY_OF_MONTH = `(?! (?:of )?${MONTH}\\b(?!\\.? \\d\\d?(?!\\d|:| ?${MERIDIEM})))`;
 // After a distance, a duration is a goal: "run 5k in 30 minutes".
 const NOT_AFTER_DISTANCE = "(?<!(?:\\d ?km?|miles?|marathon|laps) )";
 
@@ -38,7 +41,7 @@ const MERIDIEM_RANGE = `${RANGE_START}${CLOCK_12} ?${MERIDIEM}`;
 const SPOKEN_MERIDIEM_TIME = `(${NUMBER_WORD})${OPTIONAL_SPOKEN_MINUTE} (${MERIDIEM})`;
 const COLON_TIME = `(${HOUR_24}):(${MINUTE})(?::00)?(?: ?[-–] ?${HOUR_24}:${MINUTE})?`;
 const DOTTED_TIME = `at (${HOUR_24})\\.(${MINUTE})${NO_TIME_SUFFIX}`;
-const BARE_HOUR = `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})${OPTIONAL_SPOKEN_MINUTE}${NO_TIME_SUFFIX}`;
+const BARE_HOUR = `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})${OPTIONAL_SPOKEN_MINUTE}${NO_TIME_SUFFIX}${NOT_A_DAY_OF_MONTH}`;
 const DURATION = `${NOT_AFTER_DISTANCE}(?:in|within) ((?:${COUNT}|half an) (?:hour|hr|minute|min)s?)`;
 const VAGUE_TIME = `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime|eve`;
 

@@ -15,7 +15,7 @@ export const MONEY = `
   deposit, accountant, accounting, cpa, bookkeeping, quickbooks, reconcile, cash flow, tuition,
   fafsa, fee, fund, funding, paycheck, claim, benefits, amex, cheque, wire transfer, utilities,
   emergency fund, parking ticket, parking fine, taxes, spending, income, wages, pension plan,
-  index fund, accounts payable, net worth, bankruptcy`;
+  index fund, accounts payable, net worth, bankruptcy, cap table, runway, revenue`;
 
 export const HEALTH = `
   doctor, dr, gp, dentist, dental, orthodontist, optician, optometrist, dermatologist, derm,
@@ -48,14 +48,15 @@ export const STUDY = `
   calc, geometry, statistics, stats, physics, chemistry, chem, biology, bio, anatomy,
   psychology, psych, sociology, economics, econ, geography, philosophy, science, duolingo,
   college, university, uni, masters, phd, mba, degree, grad school, gre, gmat, lsat, mcat, gcse,
-  ielts, toefl, past paper, semester, advisor`;
+  ielts, toefl, past paper, semester, advisor, discussion post, reading response`;
 
 export const DELIVERABLE = `
   submit, deadline, client, customer, investor, stakeholder, proposal, pitch, presentation,
   slides, slide deck, powerpoint, ppt, report, deliverable, launch, release, deploy, demo,
   prototype, mvp, spec, grant, manuscript, board meeting, board deck, bug, milestone, forecast,
   analysis, fundraising, rfp, security, vulnerability, incident, escalation, capstone,
-  the board, findings, keynote, tender, bid, white paper, case study, pull request, sprint, qbr`;
+  the board, findings, keynote, tender, bid, white paper, case study, pull request, sprint, qbr,
+  send deck, send the deck, finish deck, update deck, review deck`;
 
 export const GROWTH = `
   strategy, strategic, roadmap, goal, okr, vision, long term, business plan, career, resume, cv,

@@ -1,4 +1,4 @@
-import { parseSet } from "./wordList";
+import { parseList, parseSet } from "./wordList";
 
 /** A list title contains one of these. "To do" is normalized to "todo" first. */
 export const LIST_NOUNS = parseSet(`
@@ -19,7 +19,7 @@ export const NAMED_LISTS = parseSet(
 export const LIST_TITLE_WORDS = parseSet(`
   my, our, the, a, this, for, of, to, do, get, done, brain, daily, weekly, s, action, next, top,
   main, master, random, misc, other, more, some, few, quick, open, here, is, are, what, i, we,
-  need, have, got, ve, all, that, remember, on, mind, ok, okay, so, must, still`);
+  need, have, got, ve, all, that, remember, on, mind, ok, okay, so, must, still, much, many, too, lots, ugh`);
 
 /** Headers and table cells that mark their lines as done. */
 export const DONE_LABELS = parseSet(`
@@ -57,3 +57,19 @@ export const COLUMN_NAMES = {
   note: parseSet(`note, notes, comment, comments, details`),
   person: parseSet(`owner, assignee, assigned to, who`),
 };
+
+/** Labels of the lines that describe a course: "Instructor: Dr. Alvarez". */
+export const COURSE_INFO_LABELS = parseList(`
+  instructor, instructors, professor, lecturer, ta, tas, teaching assistant, office, office hours,
+  email, e-mail, phone, lecture, lectures, class time, class times, meets, time, location, room,
+  credits, prerequisite, prerequisites, textbook, required text, website, grading, term, semester`);
+
+/** Section titles of a syllabus. The course is the project, so these are not tags. */
+export const SYLLABUS_SECTIONS = parseSet(`
+  syllabus, course syllabus, schedule, course schedule, class schedule, weekly schedule, calendar,
+  course calendar, assignments, homework, readings, exams, quizzes, important dates, key dates,
+  due dates, deadlines`);
+
+export const SIGN_OFFS = parseSet(`
+  thanks, many thanks, thanks so much, thank you, best, all the best, best wishes, regards,
+  best regards, kind regards, cheers, sincerely`);

@@ -58,6 +58,10 @@ export const BACK_REFERENCES = parseSet(
   `it, them, him, they, he, she, there, one`,
 );
 
+export const TIME_ADVERBS = parseSet(
+  `now, right now, right away, straight away, immediately, soon, later`,
+);
+
 /** The first words of a sentence that comments on the previous task. */
 export const COMMENT_OPENERS = parseList(`
   it, it's, its, he, he's, she, she's, they, they're, that's, that is, that one, this is, which,

@@ -7,7 +7,7 @@ import { parseList } from "./wordList";
  * Keyword groups in order of precedence, each with the zone of a task that is not urgent.
  * So "pick up prescription" is Health and not Errand, and "cancel Netflix" is Admin.
  */
-export const KEYWORD_GROUPS = [
+const STRONG_GROUPS = [
   ["Time sink", Zone.DRAINS, routine.TIME_SINK],
   ["Emergency", Zone.CRITICAL, important.EMERGENCY],
   ["Admin", Zone.DEMANDS, routine.ROUTINE_PHRASE],
@@ -27,16 +27,25 @@ export const KEYWORD_GROUPS = [
   ["Time sink", Zone.DRAINS, routine.MEDIA_PLATFORM],
   ["Learning", Zone.STRATEGIC, important.LEARNING],
   ["Time sink", Zone.DRAINS, routine.ENTERTAINMENT],
+];
+
+/** An important header outranks these: "call Ana" under "Fundraising" is not a small request. */
+const WEAK_GROUPS = [
   ["Call or message", Zone.DEMANDS, routine.COMMUNICATION],
   ["Admin", Zone.DEMANDS, routine.LOGISTICS],
   ["Errand", Zone.DEMANDS, routine.SHOPPING_ITEM],
   ["Chore", Zone.DEMANDS, routine.HOUSEHOLD],
   ["Health", Zone.STRATEGIC, important.ACTIVITY],
-].map(([reason, zone, keywords]) => ({
-  reason,
-  zone,
-  keywords: parseList(keywords),
-}));
+];
+
+export const KEYWORD_GROUPS = [...STRONG_GROUPS, ...WEAK_GROUPS].map(
+  ([reason, zone, keywords], index) => ({
+    reason,
+    zone,
+    keywords: parseList(keywords),
+    isWeak: index >= STRONG_GROUPS.length,
+  }),
+);
 
 /** A title that starts with one of these is not a time sink: "fix scroll bug", "mount the TV". */
 export const PRODUCTIVE_VERBS = parseList(`

@@ -52,6 +52,14 @@ export function createZoneHistory(tasks) {
   return history;
 }
 
+function chooseKeywordGroup({ title, header }) {
+  const titleGroup = findKeywordGroup(title);
+  if (titleGroup && !titleGroup.isWeak) return titleGroup;
+  const headerGroup = findKeywordGroup(header ?? "");
+  if (headerGroup?.zone === Zone.STRATEGIC) return headerGroup;
+  return titleGroup ?? headerGroup ?? BEST_GUESS;
+}
+
 /** Returns `{ zone, reason }` for `{ title, header, deadline, isUrgent }`. */
 export function chooseZone(item, history, now) {
   if (item.isUrgent) return MARKED_URGENT;
@@ -60,10 +68,7 @@ export function chooseZone(item, history, now) {
   if (previousZone && !urgencyReason)
     return { zone: previousZone, reason: "Same as last time" };
 
-  const { zone, reason } =
-    findKeywordGroup(item.title) ??
-    findKeywordGroup(item.header ?? "") ??
-    BEST_GUESS;
+  const { zone, reason } = chooseKeywordGroup(item);
   return urgencyReason && zone === Zone.STRATEGIC
     ? { zone: Zone.CRITICAL, reason: urgencyReason }
     : { zone, reason };
