@@ -37,6 +37,7 @@ module.exports = defineConfig([
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "import/named": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
     },
     settings: { "import/ignore": ["node_modules"] },
   },

@@ -14,7 +14,7 @@ export const MIGRATIONS = [
     snapshot TEXT
   );
   CREATE INDEX weeksBySequence ON weeks (sequenceNumber, startDate);
-  CREATE INDEX dirtyWeeks ON weeks (id) WHERE isDirty;
+  CREATE INDEX dirtyWeeks ON weeks (syncError) WHERE isDirty;
 
   CREATE TABLE tasks (
     id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, deletedAt INTEGER, purgedAt INTEGER,
@@ -27,7 +27,7 @@ export const MIGRATIONS = [
   );
   CREATE INDEX tasksByArchivedWeek ON tasks (archivedWeekId) WHERE purgedAt IS NULL;
   CREATE INDEX deletedTasks ON tasks (deletedAt) WHERE deletedAt IS NOT NULL AND purgedAt IS NULL;
-  CREATE INDEX dirtyTasks ON tasks (id) WHERE isDirty;
+  CREATE INDEX dirtyTasks ON tasks (syncError) WHERE isDirty;
 
   CREATE TABLE steps (
     id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, deletedAt INTEGER, purgedAt INTEGER,
@@ -37,7 +37,7 @@ export const MIGRATIONS = [
   );
   CREATE INDEX stepsByTask ON steps (taskId);
   CREATE INDEX deletedSteps ON steps (deletedAt) WHERE deletedAt IS NOT NULL AND purgedAt IS NULL;
-  CREATE INDEX dirtySteps ON steps (id) WHERE isDirty;
+  CREATE INDEX dirtySteps ON steps (syncError) WHERE isDirty;
 
   CREATE TABLE tags (
     id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, deletedAt INTEGER, purgedAt INTEGER,
@@ -52,7 +52,7 @@ export const MIGRATIONS = [
   );
   CREATE INDEX taskTagsByTask ON taskTags (taskId);
   CREATE INDEX taskTagsByTag ON taskTags (tagId);
-  CREATE INDEX dirtyTaskTags ON taskTags (id) WHERE isDirty;
+  CREATE INDEX dirtyTaskTags ON taskTags (syncError) WHERE isDirty;
 
   CREATE TABLE usages (
     id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, deletedAt INTEGER, purgedAt INTEGER,
@@ -60,7 +60,7 @@ export const MIGRATIONS = [
     feature TEXT, usedAt INTEGER
   );
   CREATE INDEX usagesByTime ON usages (usedAt);
-  CREATE INDEX dirtyUsages ON usages (id) WHERE isDirty;
+  CREATE INDEX dirtyUsages ON usages (syncError) WHERE isDirty;
 
   CREATE TABLE weekEntries (
     taskId TEXT NOT NULL, weekId TEXT NOT NULL, sequenceNumber INTEGER NOT NULL,

@@ -1,4 +1,5 @@
 import { JSON_ARRAY_VALUES, buildFieldsSql, selectJson } from "./recordSql";
+import { LOG_ORDER_SQL } from "./weeks";
 
 /*
  * These queries return task views: the task record with its `steps` in order, its `tagIds`, and the
@@ -34,7 +35,8 @@ export function getRecentlyArchivedTasks(connection, weekCount) {
   return selectTasks(
     connection,
     `archivedWeekId IN (
-       SELECT id FROM weeks WHERE sequenceNumber > (SELECT max(sequenceNumber) FROM weeks) - ?)`,
+       SELECT id FROM weeks WHERE (sequenceNumber, startDate) IN (
+         SELECT sequenceNumber, startDate FROM weekSummaries ${LOG_ORDER_SQL} LIMIT ?))`,
     [weekCount],
   );
 }

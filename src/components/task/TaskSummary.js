@@ -4,6 +4,7 @@ import { formatAbsoluteDeadline } from "../../domain/deadlines";
 import { describeRecurrenceRule } from "../../domain/recurrence/rule";
 import { getTaskTags } from "../../domain/tags";
 import { getNextStep, isFlagged } from "../../domain/tasks";
+import { preventLineBreaks } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
 import { Chip, ChipRow, TagChip } from "../common/Chip";
 import { Text } from "../common/Text";
@@ -80,7 +81,9 @@ export function TaskSummary({
       {nextStep && (
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
           Next: {nextStep.text}
-          {nextStep.minutes ? ` · ${formatMinutes(nextStep.minutes)}` : ""}
+          {nextStep.minutes
+            ? ` ${preventLineBreaks(`· ${formatMinutes(nextStep.minutes)}`)}`
+            : ""}
         </Text>
       )}
       {chips.length > 0 && <ChipRow>{chips}</ChipRow>}
