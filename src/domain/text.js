@@ -69,3 +69,7 @@ export function normalizeSearchText(text) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
+
+export function preventLineBreaks(text) {
+  return text.replaceAll(" ", "\u00a0");
+}
