@@ -103,6 +103,13 @@ async function runCommand(devices, model, command) {
   cancelInterception?.();
 }
 
+function expectOwnEdits(device, field, model) {
+  for (const task of device.stores.board.getState().tasksById.values()) {
+    const { fields, isPurged } = model.get(task.id);
+    if (!isPurged) expect(task[field]).toBe(fields[field]);
+  }
+}
+
 async function expectEqualDevices(devices) {
   const expectedRecords = await readAllRecords(devices[0]);
   const expectedTasks = devices[0].stores.board.getState().tasksById;
@@ -147,7 +154,14 @@ test("three devices with skewed clocks and lost messages converge, and no task i
     );
     const model = new Map();
 
-    for (const command of commands) await runCommand(devices, model, command);
+    for (const command of commands) {
+      await runCommand(devices, model, command);
+      expectOwnEdits(
+        devices[command.deviceIndex],
+        OWN_FIELDS[command.deviceIndex],
+        model,
+      );
+    }
     await syncDevices(...devices, ...devices, ...devices);
 
     await expectEqualDevices(devices);
