@@ -30,7 +30,9 @@ def main() -> None:
             listener.bind(("127.0.0.1", 0))
             listener.listen()
             print(f"http://127.0.0.1:{listener.getsockname()[1]}", flush=True)
-            uvicorn.Server(uvicorn.Config(app, log_level="warning")).run([listener])
+            # Node reuses idle connections, and misses their closing while SQLite blocks its thread.
+            config = uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600)
+            uvicorn.Server(config).run([listener])
     finally:
         drop_database(settings.database_url)
 

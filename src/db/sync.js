@@ -14,14 +14,13 @@ export async function getCursor(connection) {
   return (await getValue(connection, CURSOR_KEY)) ?? 0;
 }
 
-/** Returns up to `limit` dirty records that were not refused, each as `{ record, byteCount }`. */
+/** Returns up to `limit` dirty records that were not refused. */
 export function getWaitingRecords(connection, kind, limit) {
+  const table = TABLE_NAMES[kind];
   return selectJson(
     connection,
-    `SELECT json_group_array(json_object('record', json(record), 'byteCount', octet_length(record))) AS json
-     FROM (
-       SELECT ${buildRecordSql(kind)} AS record FROM ${TABLE_NAMES[kind]}
-       WHERE isDirty AND syncError IS NULL LIMIT ?)`,
+    `SELECT json_group_array(${buildRecordSql(kind)}) AS json
+     FROM (SELECT * FROM ${table} WHERE isDirty AND syncError IS NULL LIMIT ?) AS ${table}`,
     [limit],
   );
 }
@@ -29,12 +28,22 @@ export function getWaitingRecords(connection, kind, limit) {
 /** Notes that the server stored `records`. A row that changed during the request stays dirty. */
 export async function markRecordsPushed(transaction, kind, records) {
   const table = TABLE_NAMES[kind];
-  // The automatic purge changes a row without advancing updatedAt.
-  const isChanged =
-    "(updatedAt, purgedAt) IS NOT (value ->> 'updatedAt', value ->> 'purgedAt')";
+  // purgedAt is compared because the automatic purge does not advance updatedAt.
+  const versions = records.map(({ id, updatedAt, purgedAt }) => [
+    id,
+    updatedAt,
+    purgedAt,
+  ]);
+  const { changes: cleanedCount } = await transaction.runAsync(
+    `UPDATE ${table} SET isDirty = 0, syncedCopy = NULL FROM json_each(?)
+     WHERE ${table}.id = value ->> 0 AND updatedAt = value ->> 1 AND purgedAt IS value ->> 2`,
+    [JSON.stringify(versions)],
+  );
+  if (cleanedCount === records.length) return;
+
   await transaction.runAsync(
-    `UPDATE ${table} SET isDirty = ${isChanged}, syncedCopy = iif(${isChanged}, value, NULL)
-     FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
+    `UPDATE ${table} SET syncedCopy = value FROM json_each(?)
+     WHERE ${table}.id = value ->> 'id' AND isDirty`,
     [JSON.stringify(records)],
   );
 }

@@ -24,7 +24,9 @@ async function attemptSync(app, client, shouldRetryRefused) {
   sync.setState({ isSyncing: true });
   try {
     if (shouldRetryRefused) await client.write(clearSyncErrors);
-    await syncRecords(client);
+    await syncRecords(client).finally(() =>
+      client.read((connection) => updateSummary(app, connection)),
+    );
     sync.setState({ isSyncing: false, failure: null });
     return true;
   } catch (error) {
@@ -73,9 +75,10 @@ export function startSyncSession(app, token) {
     // The timer of a last edit would not fire in a suspended app.
     services.lifecycle.addBackgroundListener(scheduler.runNow),
     addReconnectListener(app, resumeSync),
-    database.addCommitListener(({ hasDirtyRows }, connection) => {
-      if (hasDirtyRows) scheduler.runSoon();
-      return updateSummary(app, connection);
+    database.addCommitListener(async ({ hasDirtyRows }, connection) => {
+      if (!hasDirtyRows) return;
+      scheduler.runSoon();
+      await updateSummary(app, connection);
     }),
   ];
   database.read((connection) => updateSummary(app, connection));

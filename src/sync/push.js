@@ -16,17 +16,24 @@ const TARGET_BATCH_BYTES = 1_000_000;
 // Leaves room for the rest of a request under the server's limit of 8 MiB.
 const MAX_RECORD_BYTES = 8_000_000;
 
+const textEncoder = new TextEncoder();
+
+function getByteCount(record) {
+  return textEncoder.encode(JSON.stringify(record)).length;
+}
+
 /** Returns the next dirty records by kind. A record above TARGET_BATCH_BYTES is sent alone. */
 async function collectBatch(transaction) {
   const records = {};
   let recordCount = 0;
   let batchBytes = 0;
   for (const kind of RECORD_KINDS) {
-    for (const { record, byteCount } of await getWaitingRecords(
+    for (const record of await getWaitingRecords(
       transaction,
       kind,
       MAX_BATCH_RECORDS - recordCount,
     )) {
+      const byteCount = getByteCount(record);
       if (byteCount > MAX_RECORD_BYTES) {
         await markRecordRefused(
           transaction,

@@ -17,14 +17,14 @@ from app.auth.models import Account
 from app.errors import ApiError
 from app.sync.models import PushReceipt
 from app.sync.notifications import build_notification
-from app.sync.records import RECORD_SCHEMAS, RecordKind, StepRecord, TaskTagRecord, Tombstone
+from app.sync.records import RECORD_SCHEMAS, RecordKind, Tombstone
 from app.sync.schemas import PushRequest, PushResponse, RejectedRecord, UnvalidatedRecord
 
 RECEIPT_LIFETIME = timedelta(days=30)
 
 # Each statement takes the whole batch as one JSON parameter; a parameter per value is far slower.
 SELECT_STORED_ROWS = text("""
-    SELECT stored.* FROM jsonb_to_recordset(:keys) AS pushed (kind text, id text), LATERAL (
+    SELECT stored.* FROM json_to_recordset(:keys) AS pushed (kind text, id text), LATERAL (
         SELECT kind, id, revision, updated_at, is_purged FROM records
         WHERE (account_id, kind, id) = (:account_id, pushed.kind, pushed.id)
         LIMIT 1 -- Keeps this one index lookup per key; a join may read the whole account.
@@ -34,7 +34,7 @@ SELECT_STORED_ROWS = text("""
 UPSERT_ROWS = text("""
     INSERT INTO records
         (account_id, kind, id, revision, body, updated_at, is_deleted, is_purged, task_id)
-    SELECT :account_id, * FROM jsonb_to_recordset(:rows) AS pushed (
+    SELECT :account_id, * FROM json_to_recordset(:rows) AS pushed (
         kind text, id text, revision bigint, body text,
         updated_at bigint, is_deleted boolean, is_purged boolean, task_id text
     )
@@ -64,12 +64,10 @@ class PushedRow(NamedTuple):
         return (self.updated_at, self.is_purged) > (updated_at, is_purged)
 
 
-def parse_record(kind: RecordKind, unvalidated: UnvalidatedRecord) -> PushedRow:
-    fields = dict(unvalidated)
+def parse_record(kind: RecordKind, fields: UnvalidatedRecord) -> PushedRow:
     is_purged = fields.get("purgedAt") is not None
-    record = (Tombstone if is_purged else RECORD_SCHEMAS[kind]).model_validate(
-        fields, by_name=False
-    )
+    schema = Tombstone if is_purged else RECORD_SCHEMAS[kind]
+    record = schema.model_validate(fields, by_name=False)
     return PushedRow(
         kind=kind,
         id=record.id,
@@ -77,7 +75,7 @@ def parse_record(kind: RecordKind, unvalidated: UnvalidatedRecord) -> PushedRow:
         updated_at=record.updated_at,
         is_deleted=record.deleted_at is not None,
         is_purged=is_purged,
-        task_id=record.task_id if isinstance(record, StepRecord | TaskTagRecord) else None,
+        task_id=vars(record).get("task_id"),
     )
 
 
@@ -92,7 +90,7 @@ def parse_records(request: PushRequest) -> tuple[list[PushedRow], list[RejectedR
             except ValidationError as error:
                 detail = error.errors()[0]
                 message = f"{'.'.join(map(str, (kind, *detail['loc'])))}: {detail['msg']}"
-                rejected.append(RejectedRecord(kind=kind, id=record.id, message=message))
+                rejected.append(RejectedRecord(kind=kind, id=record["id"], message=message))
                 continue
             previous = rows.get((kind, row.id))
             if previous is None or row.is_newer_than(previous.updated_at, previous.is_purged):

@@ -3,7 +3,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, field_validator
+from pydantic import Field, field_validator, with_config
+from typing_extensions import TypedDict
 
 from app.schemas import ApiModel
 from app.sync.records import (
@@ -33,12 +34,11 @@ class RecordsByKind(ApiModel):
     usage: list[UsageRecord | Tombstone] = Field(default_factory=list)
 
 
-class UnvalidatedRecord(ApiModel):
+@with_config(extra="allow")
+class UnvalidatedRecord(TypedDict):
     """A pushed record before it is checked against its kind's schema."""
 
-    model_config = ConfigDict(extra="allow")
-
-    id: str = Field(max_length=200)
+    id: Annotated[str, Field(max_length=200)]
 
 
 class PullResponse(ApiModel):
