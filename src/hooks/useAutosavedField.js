@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { saveTaskText } from "../store/taskEditActions";
-import { getTextDraft, setTextDraft } from "../store/textDrafts";
+import { getTextDraft, setTextDraft } from "../store/textDraftStore";
 import { showToast } from "../store/toastStore";
 import { useApp } from "./useApp";
 import { useLeaveListener } from "./useLeaveListener";
@@ -22,7 +22,7 @@ export function useAutosavedField(task, name, validate) {
   const [isEditing, setIsEditing] = useState(false);
   const { control, getValues, setValue, trigger } = useForm({
     mode: "onChange",
-    defaultValues: { [name]: getTextDraft(draftKey) ?? storedText },
+    defaultValues: { [name]: getTextDraft(app, draftKey) ?? storedText },
   });
   const {
     field: { value, onChange },
@@ -35,7 +35,7 @@ export function useAutosavedField(task, name, validate) {
       const isSaved = await saveTaskText(app, task.id, name, text);
       if (isSaved) baseTextRef.current = text;
     }
-    setTextDraft(draftKey, text === baseTextRef.current ? "" : text);
+    setTextDraft(app, draftKey, text === baseTextRef.current ? "" : text);
   }
 
   const handleTimeout = useEffectEvent(saveEdit);

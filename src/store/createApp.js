@@ -10,6 +10,7 @@ import { createPreferencesStore } from "./preferencesStore";
 import { createPremiumStore, startPremiumUpdates } from "./premiumStore";
 import { createReminderStore, startReminders } from "./reminderStore";
 import { createSyncStore, startSync } from "./syncStore";
+import { createTextDraftStore } from "./textDraftStore";
 import { createToastStore } from "./toastStore";
 
 /**
@@ -32,6 +33,7 @@ export async function createApp(services) {
       premium: createPremiumStore(),
       reminders: createReminderStore(),
       sync: createSyncStore(),
+      textDrafts: createTextDraftStore(),
       toast: createToastStore(),
     },
   };

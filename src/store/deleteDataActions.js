@@ -2,7 +2,7 @@ import { deleteAccount } from "../api/auth";
 import { clearDatabase } from "../db/clearDatabase";
 import { signOut } from "./accountActions";
 import { loadStores } from "./loadStores";
-import { clearTextDrafts } from "./textDrafts";
+import { clearTextDrafts } from "./textDraftStore";
 
 /** Deletes the account on the server and signs out. Rejects unless the server confirms it. */
 export async function deleteCloudData(app) {
@@ -25,7 +25,7 @@ export async function deleteAllData(app) {
 
   await clearDatabase(database);
   await loadStores(app);
-  clearTextDrafts();
+  clearTextDrafts(app);
   services.backupFiles.deleteSharedFile();
   await services.photoStorage.deleteAllPhotos();
   await services.tokenStorage.deleteToken();

@@ -7,7 +7,7 @@ import { useApp } from "../../hooks/useApp";
 import { useLeaveListener } from "../../hooks/useLeaveListener";
 import { useTheme } from "../../hooks/useTheme";
 import { addSteps } from "../../store/stepActions";
-import { getTextDraft, setTextDraft } from "../../store/textDrafts";
+import { getTextDraft, setTextDraft } from "../../store/textDraftStore";
 import { Icon } from "../common/Icon";
 import { FieldError } from "../common/TextField";
 import { TextInput } from "../common/TextInput";
@@ -21,7 +21,7 @@ export function AddStepField({ task, inputRef, onAdd }) {
   const draftKey = `${task.id}:steps`;
   const [isFocused, setIsFocused] = useState(false);
   const { control, getValues, setValue, setError, clearErrors } = useForm({
-    defaultValues: { lines: getTextDraft(draftKey) ?? "" },
+    defaultValues: { lines: getTextDraft(app, draftKey) ?? "" },
   });
   const {
     field: { value },
@@ -48,7 +48,7 @@ export function AddStepField({ task, inputRef, onAdd }) {
 
   function replaceLines(lines) {
     setValue("lines", lines);
-    setTextDraft(draftKey, lines);
+    setTextDraft(app, draftKey, lines);
   }
 
   function handleChangeText(lines) {

@@ -7,7 +7,7 @@ import { useApp } from "../../hooks/useApp";
 import { useLeaveListener } from "../../hooks/useLeaveListener";
 import { usePlanRequest } from "../../hooks/usePlanRequest";
 import { acceptRevision, requestRevision } from "../../store/planActions";
-import { getTextDraft, setTextDraft } from "../../store/textDrafts";
+import { getTextDraft, setTextDraft } from "../../store/textDraftStore";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Notice } from "../common/Notice";
@@ -27,13 +27,13 @@ export function RevisionSheet({ task, onClose }) {
   // While saving, the preview keeps the steps from before the commit.
   const [acceptedSteps, setAcceptedSteps] = useState(null);
   const { control, getValues, handleSubmit, reset } = useForm({
-    defaultValues: { change: getTextDraft(draftKey) ?? "" },
+    defaultValues: { change: getTextDraft(app, draftKey) ?? "" },
   });
   const rows = revision
     ? buildRevisionDiff(acceptedSteps ?? task.steps, revision)
     : [];
 
-  useLeaveListener(() => setTextDraft(draftKey, getValues("change")));
+  useLeaveListener(() => setTextDraft(app, draftKey, getValues("change")));
 
   const submitChange = handleSubmit(({ change }) => {
     Keyboard.dismiss();

@@ -3,7 +3,7 @@ import { validateDelegateName } from "../../domain/taskValidation";
 import { ZONE_LABELS, Zone } from "../../domain/zones";
 import { useApp } from "../../hooks/useApp";
 import { clearDelegate, delegateTask } from "../../store/taskEditActions";
-import { getTextDraft, setTextDraft } from "../../store/textDrafts";
+import { getTextDraft, setTextDraft } from "../../store/textDraftStore";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
@@ -17,16 +17,18 @@ export function DelegateSheet({ task, onClose }) {
   const draftKey = `${task.id}:delegatedTo`;
   const isDelegated = Boolean(task.delegatedTo);
   const { control, handleSubmit } = useForm({
-    defaultValues: { name: getTextDraft(draftKey) ?? task.delegatedTo ?? "" },
+    defaultValues: {
+      name: getTextDraft(app, draftKey) ?? task.delegatedTo ?? "",
+    },
   });
   const rules = {
     validate: validateDelegateName,
-    onChange: (event) => setTextDraft(draftKey, event.target.value),
+    onChange: (event) => setTextDraft(app, draftKey, event.target.value),
   };
 
   function closeIfSaved(isSaved) {
     if (!isSaved) return;
-    setTextDraft(draftKey, "");
+    setTextDraft(app, draftKey, "");
     onClose();
   }
 

@@ -12,7 +12,7 @@ import {
 import { waitForState } from "../../../dev/testing/waitForState";
 import { RECORD_KINDS } from "../../domain/records";
 import { deleteAllData, deleteCloudData } from "../deleteDataActions";
-import { getTextDraft, setTextDraft } from "../textDrafts";
+import { getTextDraft, setTextDraft } from "../textDraftStore";
 
 const { createDevice } = setUpSyncServer();
 
@@ -113,11 +113,11 @@ describe("deleteAllData", () => {
   });
 
   test("discards unsaved text", async () => {
-    setTextDraft("note", "Call the accountant");
+    setTextDraft(device, "note", "Call the accountant");
 
     await deleteAllData(device);
 
-    expect(getTextDraft("note")).toBeUndefined();
+    expect(getTextDraft(device, "note")).toBeUndefined();
   });
 
   test("cancels the reminders", async () => {
