@@ -8,6 +8,7 @@ import {
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { getRecentlyArchivedTasks } from "../../db/tasks";
 import { getLog } from "../../db/weeks";
 import { isWeekLocked } from "../../domain/premium";
 import { getCalendar } from "../boardStore";
@@ -69,6 +70,14 @@ describe("after eight older weeks are restored onto two newer ones", () => {
       "2027-01-04",
       "2026-12-28",
     ]);
+  });
+
+  test("a re-scan is matched against the newer weeks", async () => {
+    const tasks = await app.database.read((connection) =>
+      getRecentlyArchivedTasks(connection, 2),
+    );
+
+    expect(tasks).toMatchObject([{ title: "Tune the piano" }]);
   });
 
   test("the free plan searches the newer weeks", async () => {
