@@ -21,6 +21,17 @@ export const sizes = {
   tabletWidth: 700,
 };
 
+// Limits on the system's font scale. Serif text starts large, and text outside a scrolling area takes
+// its space from the content.
+export const maxFontScales = {
+  body: 2,
+  control: 1.5,
+  header: 1.3,
+  title: 1.3,
+  subtitle: 1.4,
+  heading: 1.6,
+};
+
 export const durations = { short: 150, medium: 250 };
 
 export const fonts = {

@@ -3,6 +3,7 @@ import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
 import { Touchable } from "../components/common/Touchable";
 import { useAppStore } from "../hooks/useApp";
+import { maxFontScales } from "../theme";
 import { useStyles } from "./TabBar.styles";
 
 const TAB_ICONS = {
@@ -30,7 +31,7 @@ function TabButton({ name, isSelected, hasBadge, onPress }) {
       <Text
         variant="chip"
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.header}
         style={isSelected && styles.selectedLabel}
       >
         {name}

@@ -1,18 +1,28 @@
 import { useState } from "react";
 import { AnalyticsReport } from "../components/analytics/AnalyticsReport";
-import { RangeSelector } from "../components/analytics/RangeSelector";
 import { NavigationHeader } from "../components/common/Headers";
 import { Notice } from "../components/common/Notice";
+import { PillRadioGroup } from "../components/common/PillRadioGroup";
+import { QueryStatus } from "../components/common/QueryStatus";
 import { Screen, ScreenBody } from "../components/common/Screen";
-import { QueryStatus } from "../components/log/QueryStatus";
-import { DEFAULT_RANGE_WEEK_COUNT } from "../domain/weeks/analytics";
+import {
+  ANALYTICS_RANGES,
+  DEFAULT_RANGE_WEEK_COUNT,
+} from "../domain/weeks/analytics";
 import { useAnalytics } from "../hooks/useAnalytics";
 import { useAppStore } from "../hooks/useApp";
+import { useLayout } from "../hooks/useLayout";
 import { useLastLockedWeek } from "../hooks/usePremium";
+
+const RANGE_OPTIONS = ANALYTICS_RANGES.map(({ weekCount, label }) => ({
+  value: weekCount,
+  label,
+}));
 
 export function AnalyticsScreen({ navigation }) {
   const [weekCount, setWeekCount] = useState(DEFAULT_RANGE_WEEK_COUNT);
   const query = useAnalytics(weekCount);
+  const { hasLargeText } = useLayout();
   const hasClosedWeeks = useAppStore("board", (state) =>
     Boolean(state.lastClosedWeek),
   );
@@ -24,7 +34,13 @@ export function AnalyticsScreen({ navigation }) {
       {query.data ? (
         <ScreenBody>
           {hasClosedWeeks && (
-            <RangeSelector value={weekCount} onChange={setWeekCount} />
+            <PillRadioGroup
+              label="Range"
+              hasTwoColumns={hasLargeText}
+              options={RANGE_OPTIONS}
+              value={weekCount}
+              onChange={setWeekCount}
+            />
           )}
           {hasLockedWeeks && weekCount > 1 && (
             <Notice
@@ -38,7 +54,7 @@ export function AnalyticsScreen({ navigation }) {
           <AnalyticsReport analytics={query.data} />
         </ScreenBody>
       ) : (
-        <QueryStatus query={query} />
+        <QueryStatus query={query} subject="weeks" />
       )}
     </Screen>
   );

@@ -2,10 +2,10 @@ import { describeFailure } from "../components/backup/backupMessages";
 import { RestoreSheet } from "../components/backup/RestoreSheet";
 import { Button } from "../components/common/Button";
 import { NavigationHeader } from "../components/common/Headers";
+import { InfoCard } from "../components/common/InfoCard";
 import { Notice } from "../components/common/Notice";
 import { Screen, ScreenBody, ScreenFooter } from "../components/common/Screen";
 import { Text } from "../components/common/Text";
-import { InfoCard } from "../components/settings/InfoCard";
 import { useBackup } from "../hooks/useBackup";
 
 function ResultNotice({ failure, restoration, onOpenBoard }) {

@@ -4,10 +4,10 @@ import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
 import { NavigationHeader } from "../components/common/Headers";
 import { IconButton } from "../components/common/IconButton";
+import { QueryStatus } from "../components/common/QueryStatus";
 import { Screen, ScreenBody } from "../components/common/Screen";
 import { ClosedBoard } from "../components/log/ClosedBoard";
 import { ClosedTask } from "../components/log/ClosedTask";
-import { QueryStatus } from "../components/log/QueryStatus";
 import { isWeekLocked } from "../domain/premium";
 import { formatWeekDates } from "../domain/weeks/log";
 import { getSnapshotTagsById } from "../domain/weeks/snapshot";
@@ -101,7 +101,11 @@ export function ClosedWeekScreen({ route }) {
     return (
       <Screen isFullWidth>
         <NavigationHeader />
-        {week === null ? <MissingWeek /> : <QueryStatus query={query} />}
+        {week === null ? (
+          <MissingWeek />
+        ) : (
+          <QueryStatus query={query} subject="weeks" />
+        )}
       </Screen>
     );
 

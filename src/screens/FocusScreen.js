@@ -6,7 +6,7 @@ import { FocusActions } from "../components/focus/FocusActions";
 import { FocusEmptyState } from "../components/focus/FocusEmptyState";
 import { FocusTask } from "../components/focus/FocusTask";
 import { NoteSheet } from "../components/focus/NoteSheet";
-import { useAppStore } from "../hooks/useApp";
+import { useFilterTag } from "../hooks/useFilterTag";
 import { useFocusQueue } from "../hooks/useFocusQueue";
 import { useStepHistory } from "../hooks/useStepHistory";
 
@@ -15,9 +15,7 @@ export function FocusScreen({ route }) {
   const { task, skippedCount, skipTask, resetSkippedTasks } =
     useFocusQueue(selectedTaskId);
   const { completeStep, undoStep } = useStepHistory(task);
-  const filterTag = useAppStore("board", (state) =>
-    state.tagsById.get(state.filterTagId),
-  );
+  const filterTag = useFilterTag();
   // An id, because sync can change the first task of the queue while the user is typing.
   const [noteTaskId, setNoteTaskId] = useState(null);
   const openNote = () => setNoteTaskId(task.id);

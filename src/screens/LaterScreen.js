@@ -2,9 +2,9 @@ import { useMemo, useState } from "react";
 import { TaskMenu } from "../components/board/TaskMenu";
 import { EmptyState } from "../components/common/EmptyState";
 import { NavigationHeader } from "../components/common/Headers";
+import { LabelledSectionList } from "../components/common/LabelledSectionList";
 import { Screen } from "../components/common/Screen";
 import { LaterTaskCard } from "../components/later/LaterTaskCard";
-import { TaskSectionList } from "../components/task/TaskSectionList";
 import { describeDeferral, groupDeferredTasks } from "../domain/deferral";
 import { useCalendar } from "../hooks/useCalendar";
 import { useUnarchivedTasks } from "../hooks/useTasks";
@@ -26,7 +26,7 @@ export function LaterScreen() {
   return (
     <Screen>
       <NavigationHeader title="Later" />
-      <TaskSectionList
+      <LabelledSectionList
         sections={sections}
         renderItem={({ item }) => (
           <LaterTaskCard task={item} onOpenMenu={setMenuTaskId} />

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { Button } from "../components/common/Button";
 import { ButtonRow } from "../components/common/ButtonRow";
 import { TitleHeader } from "../components/common/Headers";
+import { QueryStatus } from "../components/common/QueryStatus";
 import { Screen } from "../components/common/Screen";
 import { ExportWinsSheet } from "../components/log/ExportWinsSheet";
-import { QueryStatus } from "../components/log/QueryStatus";
 import { WeekList } from "../components/log/WeekList";
 import { formatCount } from "../domain/text";
 import { useLog } from "../hooks/useClosedWeeks";
@@ -56,7 +56,7 @@ export function LogScreen({ navigation }) {
           )}
         </>
       ) : (
-        <QueryStatus query={query} />
+        <QueryStatus query={query} subject="weeks" />
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { Fragment } from "react";
 import { NavigationHeader, SectionLabel } from "../components/common/Headers";
+import { InfoCard } from "../components/common/InfoCard";
 import { Screen, ScreenBody } from "../components/common/Screen";
 import { Text } from "../components/common/Text";
-import { InfoCard } from "../components/settings/InfoCard";
 import { PRIVACY_SECTIONS } from "../components/settings/privacySections";
 
 export function PrivacyScreen() {

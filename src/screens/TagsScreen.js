@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import { SectionList } from "react-native";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
-import { NavigationHeader, SectionLabel } from "../components/common/Headers";
+import { NavigationHeader } from "../components/common/Headers";
+import { LabelledSectionList } from "../components/common/LabelledSectionList";
 import { Screen, ScreenFooter } from "../components/common/Screen";
 import { Text } from "../components/common/Text";
 import { ActiveTagRow, RetiredTagRow } from "../components/tags/TagRow";
@@ -11,16 +11,17 @@ import { getCoverageByTagId } from "../domain/coverage";
 import { groupActiveTagsByKind } from "../domain/tags";
 import { useTags } from "../hooks/useTags";
 import { useBoardTasks } from "../hooks/useTasks";
-import { useStyles } from "./TagsScreen.styles";
 
 function buildSections(tags) {
   return [
     ...groupActiveTagsByKind(tags).map((group) => ({
       key: group.title,
+      title: group.title,
       data: group.tags,
     })),
     {
       key: "Retired",
+      title: "Retired",
       data: tags.filter((tag) => tag.retiredAt),
       caption:
         "A retired tag stays on its tasks and in your Log, but isn’t offered for new ones.",
@@ -38,7 +39,6 @@ function renderSectionFooter({ section }) {
 }
 
 export function TagsScreen() {
-  const styles = useStyles();
   const tags = useTags();
   const tasks = useBoardTasks();
   const coverageByTagId = useMemo(() => getCoverageByTagId(tasks), [tasks]);
@@ -60,16 +60,11 @@ export function TagsScreen() {
   return (
     <Screen>
       <NavigationHeader title="Tags" />
-      <SectionList
+      <LabelledSectionList
         sections={buildSections(tags)}
         renderItem={renderTag}
-        renderSectionHeader={({ section }) => (
-          <SectionLabel>{section.key}</SectionLabel>
-        )}
         renderSectionFooter={renderSectionFooter}
-        stickySectionHeadersEnabled={false}
         initialNumToRender={20}
-        contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState
             icon="tag"

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
+import { GoToBoardButton } from "../components/common/GoToBoardButton";
 import { NavigationHeader } from "../components/common/Headers";
 import { Screen, ScreenBody, ScreenFooter } from "../components/common/Screen";
 import { WrapUpCelebration } from "../components/wrapUp/WrapUpCelebration";
@@ -15,7 +16,7 @@ import { wrapUpWeek } from "../store/wrapUpActions";
 // Below this window height, divided by the font scale, the logo and Cancel give way to the counts.
 const MIN_FULL_LAYOUT_HEIGHT = 720;
 
-function AlreadyWrappedUp({ onOpenBoard }) {
+function AlreadyWrappedUp() {
   return (
     <ScreenBody>
       <EmptyState
@@ -24,7 +25,7 @@ function AlreadyWrappedUp({ onOpenBoard }) {
         title="Already wrapped up"
         message="This week was closed on another device. It’s in your Log, and the new week is ready."
       >
-        <Button label="Go to my board" onPress={onOpenBoard} />
+        <GoToBoardButton />
       </EmptyState>
     </ScreenBody>
   );
@@ -47,8 +48,6 @@ function WrapUpContent({ navigation }) {
   const isSaving = confirmedPreview !== null;
   const preview = confirmedPreview ?? livePreview;
 
-  const openBoard = () => navigation.popTo("Tabs", { screen: "Board" });
-
   async function handleConfirm() {
     setConfirmedPreview(preview);
     const week = await wrapUpWeek(app, shownSequenceNumber);
@@ -56,10 +55,9 @@ function WrapUpContent({ navigation }) {
     setConfirmedPreview(null);
   }
 
-  if (closedWeek)
-    return <WrapUpCelebration week={closedWeek} onOpenBoard={openBoard} />;
+  if (closedWeek) return <WrapUpCelebration week={closedWeek} />;
   if (!isSaving && calendar.openWeek.sequenceNumber !== shownSequenceNumber)
-    return <AlreadyWrappedUp onOpenBoard={openBoard} />;
+    return <AlreadyWrappedUp />;
   return (
     <>
       <WrapUpSummary preview={preview} hasLogo={isFullLayout} />

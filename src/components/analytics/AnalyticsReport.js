@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import {
   describeFocus,
@@ -9,8 +8,8 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTagsById } from "../../hooks/useTags";
 import { useBoardTasks } from "../../hooks/useTasks";
-import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { GoToBoardButton } from "../common/GoToBoardButton";
 import { Text } from "../common/Text";
 import { BarList, ZoneBarList } from "./BarList";
 import { ChartCard } from "./ChartCard";
@@ -57,7 +56,6 @@ function TopTags({ tags }) {
 }
 
 function NothingFinished() {
-  const navigation = useNavigation();
   return (
     <EmptyState
       icon="bar-chart-2"
@@ -65,10 +63,7 @@ function NothingFinished() {
       title="Your focus will show here"
       message="Tick off a task to see which zones and projects your time goes to."
     >
-      <Button
-        label="Go to my board"
-        onPress={() => navigation.popTo("Tabs", { screen: "Board" })}
-      />
+      <GoToBoardButton />
     </EmptyState>
   );
 }

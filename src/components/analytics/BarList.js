@@ -2,6 +2,7 @@ import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { ZONES, ZONE_LABELS } from "../../domain/zones";
 import { useTheme } from "../../hooks/useTheme";
+import { maxFontScales } from "../../theme";
 import { Text } from "../common/Text";
 import { useStyles } from "./BarList.styles";
 
@@ -21,7 +22,12 @@ export function BarList({ items, unit }) {
           aria-label={`${name}, ${count} ${unit}`}
           style={styles.row}
         >
-          <Text variant="callout" numberOfLines={2} style={styles.name}>
+          <Text
+            variant="callout"
+            maxFontSizeMultiplier={maxFontScales.header}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {name}
           </Text>
           <View style={styles.bar}>
@@ -34,7 +40,11 @@ export function BarList({ items, unit }) {
               />
             </Svg>
           </View>
-          <Text variant="callout" style={styles.count}>
+          <Text
+            variant="callout"
+            maxFontSizeMultiplier={maxFontScales.header}
+            style={styles.count}
+          >
             {count.toLocaleString()}
           </Text>
         </View>

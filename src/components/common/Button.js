@@ -1,3 +1,4 @@
+import { maxFontScales } from "../../theme";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
@@ -37,7 +38,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <Text variant="button" color={color} isCentered style={styles.label}>
+      <Text
+        variant="button"
+        maxFontSizeMultiplier={maxFontScales.control}
+        color={color}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { ZONE_LABELS } from "../../domain/zones";
 import { useTheme } from "../../hooks/useTheme";
+import { maxFontScales } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { useStyles } from "./Chip.styles";
@@ -17,6 +18,7 @@ function ChipFrame({ label, textColor, backgroundColor, children }) {
       {children}
       <Text
         variant="chip"
+        maxFontSizeMultiplier={maxFontScales.control}
         numberOfLines={1}
         style={[styles.label, { color: textColor }]}
       >

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { maxFontScales } from "../../theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -11,7 +12,11 @@ export function TitleHeader({ overline, title, children }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="label"
+          color="secondaryText"
+          maxFontSizeMultiplier={maxFontScales.header}
+        >
           {overline}
         </Text>
         <Text role="heading" variant="title">
@@ -39,6 +44,7 @@ export function NavigationHeader({ title, isModal = false, children }) {
           <Text
             role="heading"
             variant="bodyMedium"
+            maxFontSizeMultiplier={maxFontScales.header}
             isCentered
             numberOfLines={2}
           >

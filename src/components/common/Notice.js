@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTheme } from "../../hooks/useTheme";
+import { maxFontScales } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -26,7 +27,12 @@ export function Notice({
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="callout" color={tone} style={styles.message}>
+      <Text
+        variant="callout"
+        maxFontSizeMultiplier={maxFontScales.control}
+        color={tone}
+        style={styles.message}
+      >
         {message}
       </Text>
     </>
@@ -46,7 +52,11 @@ export function Notice({
     >
       {content}
       {actionLabel ? (
-        <Text variant="captionStrong" color={tone}>
+        <Text
+          variant="captionStrong"
+          maxFontSizeMultiplier={maxFontScales.control}
+          color={tone}
+        >
           {actionLabel}
         </Text>
       ) : (

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { maxFontScales } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,6 +22,7 @@ export function PillButton({
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text
           variant="captionStrong"
+          maxFontSizeMultiplier={maxFontScales.control}
           color={color}
           isCentered
           style={styles.label}

@@ -1,5 +1,6 @@
 import { Children, Fragment } from "react";
 import { View } from "react-native";
+import { useLayout } from "../../hooks/useLayout";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -35,6 +36,16 @@ export function Row({
   ...props
 }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
+  const valueText = Boolean(value) && (
+    <Text
+      variant="callout"
+      color={valueColor}
+      style={!hasLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? (
@@ -44,17 +55,14 @@ export function Row({
       )}
       <View style={styles.labels}>
         <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
+        {hasLargeText && valueText}
         {Boolean(description) && (
           <Text variant="caption" color="secondaryText">
             {description}
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text variant="callout" color={valueColor} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {onPress && trailing === undefined ? (
         <Icon name="chevron-right" size={18} color="secondaryText" />
       ) : (

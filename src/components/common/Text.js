@@ -1,8 +1,8 @@
 import { Text as NativeText } from "react-native";
+import { maxFontScales } from "../../theme";
 import { useStyles } from "./Text.styles";
 
-// The serif variants start large, so they grow less than body text under a large system font.
-const MAX_FONT_SCALES = { title: 1.3, subtitle: 1.4, heading: 1.6 };
+const SERIF_VARIANTS = ["title", "subtitle", "heading"];
 
 /** `variant` is a key of `typography`; `color` is a key of the theme's `colors`. */
 export function Text({
@@ -14,10 +14,10 @@ export function Text({
   ...props
 }) {
   const styles = useStyles();
-  const defaultColor = variant in MAX_FONT_SCALES ? "primary" : "text";
+  const defaultColor = SERIF_VARIANTS.includes(variant) ? "primary" : "text";
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? maxFontScales.body}
       style={[
         styles[variant],
         styles[color ?? defaultColor],

@@ -1,5 +1,6 @@
 import { Platform, TextInput as NativeTextInput } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
+import { maxFontScales } from "../../theme";
 import { useStyles } from "./TextInput.styles";
 
 /** An input with the theme's font and colors and no frame. */
@@ -9,7 +10,7 @@ export function TextInput({ label, style, ...props }) {
   return (
     <NativeTextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.highlight}
       selectionHandleColor={colors.highlight}

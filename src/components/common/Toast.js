@@ -5,7 +5,7 @@ import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useApp, useAppStore } from "../../hooks/useApp";
 import { hideToast } from "../../store/toastStore";
-import { durations } from "../../theme";
+import { durations, maxFontScales } from "../../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useStyles } from "./Toast.styles";
@@ -58,7 +58,12 @@ export function Toast() {
           exiting={FadeOut.duration(durations.short)}
           style={styles.toast}
         >
-          <Text variant="callout" color="onPrimary" style={styles.message}>
+          <Text
+            variant="callout"
+            maxFontSizeMultiplier={maxFontScales.control}
+            color="onPrimary"
+            style={styles.message}
+          >
             {toast.message}
           </Text>
           {toast.action && (
@@ -67,7 +72,11 @@ export function Toast() {
               onPress={handleActionPress}
               style={styles.action}
             >
-              <Text variant="button" color="onPrimary">
+              <Text
+                variant="button"
+                maxFontSizeMultiplier={maxFontScales.control}
+                color="onPrimary"
+              >
                 {toast.action.label}
               </Text>
             </Touchable>

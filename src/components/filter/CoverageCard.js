@@ -4,6 +4,7 @@ import { useApp } from "../../hooks/useApp";
 import { useFilterTag } from "../../hooks/useFilterTag";
 import { useLayout } from "../../hooks/useLayout";
 import { shareStatusReport } from "../../store/filterActions";
+import { maxFontScales } from "../../theme";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
 import { PillButton } from "../common/PillButton";
@@ -23,8 +24,17 @@ export function CoverageCard({ tasks }) {
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.coverage}>
-        <Text variant="caption" color="secondaryText">
-          <Text variant="captionStrong">{percent}% covered</Text>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={maxFontScales.header}
+          color="secondaryText"
+        >
+          <Text
+            variant="captionStrong"
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
+            {percent}% covered
+          </Text>
           {` · ${doneCount} of ${totalCount}`}
         </Text>
         <ProgressBar progress={percent / 100} color={tag.color} />

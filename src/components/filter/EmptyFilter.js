@@ -14,7 +14,7 @@ export function EmptyFilter() {
       <EmptyState
         icon="tag"
         title="Nothing this week"
-        message={`No task on your Board is tagged “${tag.name}”.`}
+        message={`No task on your board is tagged “${tag.name}”.`}
       >
         <Button
           label="Show all tasks"

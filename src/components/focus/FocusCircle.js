@@ -5,6 +5,9 @@ import { Icon } from "../common/Icon";
 import { ProgressCircle } from "../task/ProgressCircle";
 import { useStyles } from "./FocusCircle.styles";
 
+// Yoga resolves a percentage inset against the available width, not the circle's.
+const DISC_INSET_RATIO = 0.15;
+
 /** The task's progress circle. While it is empty it holds the zone's icon. */
 export function FocusCircle({ task, size }) {
   const styles = useStyles();
@@ -12,7 +15,12 @@ export function FocusCircle({ task, size }) {
   return (
     <View>
       {getTaskProgress(task) === 0 && (
-        <View style={[styles.disc, { backgroundColor: container }]}>
+        <View
+          style={[
+            styles.disc,
+            { inset: size * DISC_INSET_RATIO, backgroundColor: container },
+          ]}
+        >
           <Icon name={icon} size={size / 4} color={text} />
         </View>
       )}

@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "../../domain/text";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { GoToBoardButton } from "../common/GoToBoardButton";
 import { ScreenBody, ScreenFooter } from "../common/Screen";
 
 /** The end of the queue: every task is either done or one of `skippedCount` skipped ones. */
 export function FocusEmptyState({ skippedCount, filterTag, onRestart }) {
-  const navigation = useNavigation();
   const hasSkippedTasks = skippedCount > 0;
   const subject = filterTag ? `Nothing in ${filterTag.name}` : "Nothing";
 
@@ -29,11 +28,7 @@ export function FocusEmptyState({ skippedCount, filterTag, onRestart }) {
       </ScreenBody>
       <ScreenFooter hasDivider={false}>
         {hasSkippedTasks && <Button label="Look again" onPress={onRestart} />}
-        <Button
-          variant={hasSkippedTasks ? "secondary" : "primary"}
-          label="Back to the Board"
-          onPress={() => navigation.popTo("Tabs", { screen: "Board" })}
-        />
+        <GoToBoardButton variant={hasSkippedTasks ? "secondary" : "primary"} />
       </ScreenFooter>
     </>
   );

@@ -21,7 +21,7 @@ export function FocusReasons({ task, isSelected, style }) {
       {task.deadline && <TimeToDeadlineChip deadline={task.deadline} />}
       {isSelected && <Chip icon="target" label="Your pick" />}
       {!isSelected && !task.deadline && (
-        <Chip icon="arrow-up" label="Next on your Board" />
+        <Chip icon="arrow-up" label="Next on your board" />
       )}
     </ChipRow>
   );

@@ -99,7 +99,7 @@ export function DeferralChoices({ deadline, deferredUntil, onSelect }) {
         <Button
           variant="secondary"
           icon="grid"
-          label="Put on the Board now"
+          label="Put on my board now"
           onPress={() => onSelect(null)}
         />
       )}

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
-import { View } from "react-native";
 import { useApp } from "../../hooks/useApp";
 import { useTagsById } from "../../hooks/useTags";
 import { setTaskDeferral } from "../../store/deferralActions";
 import { setTaskDone } from "../../store/taskActions";
 import { TaskCard } from "../board/TaskCard";
 import { PillButton } from "../common/PillButton";
+import { PillRow } from "../common/PillRow";
 import { DeferSheet } from "./DeferSheet";
 import { useStyles } from "./LaterTaskCard.styles";
 
@@ -25,18 +25,13 @@ export const LaterTaskCard = memo(function LaterTaskCard({ task, onOpenMenu }) {
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
       onLongPress={() => onOpenMenu(task.id)}
     >
-      <View style={styles.actions}>
+      <PillRow style={styles.actions}>
         <PillButton
           label="Bring back"
           onPress={() => setTaskDeferral(app, task, { deferredUntil: null })}
-          style={styles.action}
         />
-        <PillButton
-          label="Change day"
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.action}
-        />
-      </View>
+        <PillButton label="Change day" onPress={() => setIsSheetOpen(true)} />
+      </PillRow>
       {isSheetOpen && (
         <DeferSheet task={task} onClose={() => setIsSheetOpen(false)} />
       )}

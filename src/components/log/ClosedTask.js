@@ -12,9 +12,8 @@ import { Text } from "../common/Text";
 import { StepRow } from "../plan/StepRow";
 import { NoteCard } from "../task/ParkedNote";
 import { ProgressCircle } from "../task/ProgressCircle";
+import { getTitleVariant } from "../task/titleVariant";
 import { useStyles } from "./ClosedTask.styles";
-
-const MAX_LARGE_TITLE_LENGTH = 60;
 
 function ClosedTaskFields({ task }) {
   const { locale } = useApp().services;
@@ -73,9 +72,7 @@ export function ClosedTask({ task, tagsById }) {
         <ProgressCircle task={task} size={34} />
         <Text
           role="heading"
-          variant={
-            task.title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "subtitle"
-          }
+          variant={getTitleVariant(task.title)}
           selectable
           style={styles.title}
         >

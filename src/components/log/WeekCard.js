@@ -6,6 +6,7 @@ import { describeZoneCounts } from "../../domain/weeks/statistics";
 import { ZONES } from "../../domain/zones";
 import { useApp } from "../../hooks/useApp";
 import { useTheme } from "../../hooks/useTheme";
+import { maxFontScales } from "../../theme";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -48,7 +49,7 @@ function WeekCardFrame({
         <View style={styles.row}>
           <View style={styles.labels}>
             <Text variant="bodyMedium">{dates}</Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            <Text variant="caption" color="secondaryText" numberOfLines={3}>
               {description}
             </Text>
           </View>
@@ -75,7 +76,11 @@ export function WeekCard({ week }) {
       trailing={
         <>
           <Text variant="heading">{week.doneCount}</Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             done
           </Text>
         </>

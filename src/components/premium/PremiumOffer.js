@@ -2,11 +2,12 @@ import { formatLongDate } from "../../domain/instantFormats";
 import { useApp, useAppStore } from "../../hooks/useApp";
 import { useLayout } from "../../hooks/useLayout";
 import { useEntitlement, useHasLimits } from "../../hooks/usePremium";
+import { maxFontScales } from "../../theme";
 import { Button } from "../common/Button";
+import { InfoCard } from "../common/InfoCard";
 import { Notice } from "../common/Notice";
 import { ScreenFooter } from "../common/Screen";
 import { Text } from "../common/Text";
-import { InfoCard } from "../settings/InfoCard";
 import { LimitNotice } from "./LimitNotice";
 import { OutcomeNotice } from "./OutcomeNotice";
 import { PaywallBody } from "./PaywallBody";
@@ -25,7 +26,7 @@ function ExpiryNotice({ expiresAt }) {
   );
 }
 
-function PlanSection({ paywall }) {
+function PlanChoices({ paywall }) {
   const isOnline = useAppStore("network", (state) => state.isOnline);
 
   if (paywall.plansErrorCode) {
@@ -59,7 +60,12 @@ function PrimaryAction({ paywall }) {
   const isPurchasing = pendingAction === "purchase";
   return (
     <>
-      <Text variant="caption" color="secondaryText" isCentered>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={maxFontScales.control}
+        color="secondaryText"
+        isCentered
+      >
         {terms}
       </Text>
       <Button
@@ -101,7 +107,7 @@ export function PremiumOffer({ paywall, feature }) {
           )
         }
       >
-        <PlanSection paywall={paywall} />
+        <PlanChoices paywall={paywall} />
         <Text variant="caption" color="secondaryText" isCentered>
           {isLimited
             ? "Sorting and the weekly system stay free."

@@ -4,8 +4,8 @@ import { formatLongDate } from "../../domain/instantFormats";
 import { useApp } from "../../hooks/useApp";
 import { useEntitlement, useHasLimits } from "../../hooks/usePremium";
 import { Button } from "../common/Button";
+import { InfoCard } from "../common/InfoCard";
 import { ScreenFooter } from "../common/Screen";
-import { InfoCard } from "../settings/InfoCard";
 import { LimitNotice } from "./LimitNotice";
 import { PaywallBody } from "./PaywallBody";
 

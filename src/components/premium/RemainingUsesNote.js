@@ -1,5 +1,6 @@
 import { FEATURE_NOUNS, FREE_WEEKLY_USES } from "../../domain/premium";
 import { useRemainingUses } from "../../hooks/usePremium";
+import { maxFontScales } from "../../theme";
 import { Text } from "../common/Text";
 
 /** Says how many free uses of `feature` ("scan" or "aiPlan") are left, if it has a limit. */
@@ -14,6 +15,7 @@ export function RemainingUsesNote({ feature }) {
   return (
     <Text
       variant="caption"
+      maxFontSizeMultiplier={maxFontScales.control}
       color={remainingCount <= 1 ? "highlight" : "secondaryText"}
       isCentered
     >

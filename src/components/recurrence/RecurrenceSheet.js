@@ -1,6 +1,5 @@
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { View } from "react-native";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
 import {
   createRecurrenceRule,
@@ -12,18 +11,17 @@ import { useCalendar } from "../../hooks/useCalendar";
 import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
-import { PillButton } from "../common/PillButton";
+import { PillRadioGroup } from "../common/PillRadioGroup";
 import { Row, RowGroup } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { MonthDayPicker, WeekdayPicker } from "./DayPickers";
-import { useStyles } from "./RecurrenceSheet.styles";
 
-const FREQUENCY_LABELS = {
-  daily: "Daily",
-  weekdays: "Weekdays",
-  weekly: "Weekly",
-  monthly: "Monthly",
-};
+const FREQUENCY_OPTIONS = [
+  { value: "daily", label: "Daily" },
+  { value: "weekdays", label: "Weekdays" },
+  { value: "weekly", label: "Weekly" },
+  { value: "monthly", label: "Monthly" },
+];
 const DAY_PICKERS = { weekly: WeekdayPicker, monthly: MonthDayPicker };
 const MIN_DAYS_IN_MONTH = 28;
 
@@ -42,7 +40,6 @@ function createDraft({ recurrenceRule, deadline }, today) {
 
 /** Closes and calls `onChange` with the task fields to set: the rule, and a deadline that fits it. */
 export function RecurrenceSheet({ task, onChange, onClose }) {
-  const styles = useStyles();
   const { today, locale } = useCalendar();
   const { isCompact } = useLayout();
   const [draft, setDraft] = useState(() => createDraft(task, today));
@@ -80,19 +77,13 @@ export function RecurrenceSheet({ task, onChange, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label="How often" style={styles.frequencies}>
-        {Object.entries(FREQUENCY_LABELS).map(([value, label]) => (
-          <PillButton
-            key={value}
-            role="radio"
-            label={label}
-            aria-checked={value === frequency}
-            isSelected={value === frequency}
-            onPress={() => setDraft({ ...draft, frequency: value })}
-            style={[styles.frequency, isCompact && styles.compactFrequency]}
-          />
-        ))}
-      </View>
+      <PillRadioGroup
+        label="How often"
+        hasTwoColumns={isCompact}
+        options={FREQUENCY_OPTIONS}
+        value={frequency}
+        onChange={(value) => setDraft({ ...draft, frequency: value })}
+      />
       {DayPicker && (
         <DayPicker
           value={day}

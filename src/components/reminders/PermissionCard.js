@@ -1,11 +1,7 @@
-import { View } from "react-native";
 import { useApp, useAppStore } from "../../hooks/useApp";
 import { allowReminders } from "../../store/reminderStore";
 import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { IconBadge } from "../common/IconBadge";
-import { Text } from "../common/Text";
-import { useStyles } from "./PermissionCard.styles";
+import { InfoCard } from "../common/InfoCard";
 
 const CONTENT_BY_PERMISSION = {
   requestable: {
@@ -27,27 +23,22 @@ const CONTENT_BY_PERMISSION = {
 
 /** Says how to grant the notification permission while it is missing. */
 export function PermissionCard() {
-  const styles = useStyles();
   const app = useApp();
   const permission = useAppStore("reminders", (state) => state.permission);
   const content = CONTENT_BY_PERMISSION[permission];
 
   if (!content) return null;
   return (
-    <Card>
-      <View style={styles.summary}>
-        <IconBadge icon={content.icon} tone="warning" />
-        <View style={styles.texts}>
-          <Text variant="bodyMedium">{content.title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {content.message}
-          </Text>
-        </View>
-      </View>
+    <InfoCard
+      tone="warning"
+      icon={content.icon}
+      title={content.title}
+      message={content.message}
+    >
       <Button
         label={content.actionLabel}
         onPress={() => content.runAction(app)}
       />
-    </Card>
+    </InfoCard>
   );
 }

@@ -4,10 +4,9 @@ import { useCalendar } from "../../hooks/useCalendar";
 import { useSearchResults } from "../../hooks/useSearchResults";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { LabelledSectionList } from "../common/LabelledSectionList";
 import { Notice } from "../common/Notice";
-import { ScreenBody } from "../common/Screen";
-import { Spinner } from "../common/Spinner";
-import { TaskSectionList } from "../task/TaskSectionList";
+import { QueryStatus } from "../common/QueryStatus";
 import { SearchResultCard } from "./SearchResultCard";
 
 function buildSections({ groups, archivedCount }, { openWeek, today }) {
@@ -33,25 +32,12 @@ function buildSections({ groups, archivedCount }, { openWeek, today }) {
 export function SearchResults({ words }) {
   const navigation = useNavigation();
   const calendar = useCalendar();
-  const { data, error, reload, hasLockedWeeks, loadNextPage } =
-    useSearchResults(words);
+  const query = useSearchResults(words);
+  const { data, hasLockedWeeks, loadNextPage } = query;
 
-  if (error)
-    return (
-      <ScreenBody>
-        <EmptyState
-          icon="alert-circle"
-          tone="danger"
-          title="Couldn’t search"
-          message="Your tasks are safe on this phone."
-        >
-          <Button label="Try again" onPress={reload} />
-        </EmptyState>
-      </ScreenBody>
-    );
-  if (!data) return <Spinner />;
+  if (!data) return <QueryStatus query={query} subject="tasks" />;
   return (
-    <TaskSectionList
+    <LabelledSectionList
       // A new query starts at the top of its results.
       key={data.words.join(" ")}
       sections={buildSections(data, calendar)}

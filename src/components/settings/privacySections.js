@@ -9,7 +9,7 @@ export const PRIVACY_SECTIONS = [
         icon: "smartphone",
         title: "Everything you make",
         message:
-          "Your Board, notes, Log and settings are stored on this phone, and reminders come from it too. You never need an account. Your phone’s own cloud backup may include them.",
+          "Your board, notes, Log and settings are stored on this phone, and reminders come from it too. You never need an account. Your phone’s own cloud backup may include them.",
       },
       {
         icon: "eye-off",

@@ -4,10 +4,10 @@ import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
 import { useStyles } from "./TagColorPicker.styles";
 
-export function TagColorPicker({ value, onChange }) {
+export function TagColorPicker({ label, value, onChange }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Color" style={styles.grid}>
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
       {TAG_COLORS.map(({ name, color }) => {
         const isSelected = color === value;
         return (

@@ -1,17 +1,23 @@
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import {
+  TAG_KINDS,
   parseAliases,
   validateAliases,
   validateTagName,
 } from "../../domain/tags";
+import { PillRadioGroup } from "../common/PillRadioGroup";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 import { TagColorPicker } from "./TagColorPicker";
-import { TagKindPicker } from "./TagKindPicker";
 import { useStyles } from "./TagFields.styles";
 
-function PickerField({ control, name, label, Picker }) {
+const KIND_OPTIONS = TAG_KINDS.map(({ kind, label }) => ({
+  value: kind,
+  label,
+}));
+
+function PickerField({ control, name, label, Picker, ...pickerProps }) {
   const styles = useStyles();
   const { value, onChange } = useController({ control, name }).field;
   return (
@@ -19,7 +25,12 @@ function PickerField({ control, name, label, Picker }) {
       <Text variant="label" color="secondaryText">
         {label}
       </Text>
-      <Picker value={value} onChange={onChange} />
+      <Picker
+        label={label}
+        value={value}
+        onChange={onChange}
+        {...pickerProps}
+      />
     </View>
   );
 }
@@ -53,7 +64,8 @@ export function TagFields({ control, otherTags, autoFocus }) {
         control={control}
         name="kind"
         label="Kind"
-        Picker={TagKindPicker}
+        Picker={PillRadioGroup}
+        options={KIND_OPTIONS}
       />
       <PickerField
         control={control}

@@ -7,10 +7,12 @@ import { Card } from "../common/Card";
 import { PillButton } from "../common/PillButton";
 import { Row } from "../common/Row";
 import { TagDot } from "./TagDot";
+import { useStyles } from "./TagRow.styles";
 
 function TagCard({ tag, ...rowProps }) {
+  const styles = useStyles();
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <Row
         leading={<TagDot color={tag.color} />}
         label={tag.name}

@@ -8,10 +8,10 @@ import { FieldError } from "../common/TextField";
 import { TextInput } from "../common/TextInput";
 import { Touchable } from "../common/Touchable";
 import { ProgressCircle } from "../task/ProgressCircle";
+import { getTitleVariant } from "../task/titleVariant";
 import { useStyles } from "./TitleField.styles";
 
 const LINE_BREAKS = /[\r\n]+/g;
-const MAX_LARGE_TITLE_LENGTH = 60;
 
 /** The task's circle, which completes it, and its title, which saves by itself. */
 export function TitleField({ task }) {
@@ -22,7 +22,7 @@ export function TitleField({ task }) {
     "title",
     validateTitle,
   );
-  const isLong = inputProps.value.length > MAX_LARGE_TITLE_LENGTH;
+  const isLong = getTitleVariant(inputProps.value) === "heading";
 
   return (
     <View style={styles.row}>

@@ -8,6 +8,7 @@ import { useTheme } from "../../hooks/useTheme";
 import { shareClosedWeekWins } from "../../store/winsActions";
 import { durations } from "../../theme";
 import { Button } from "../common/Button";
+import { GoToBoardButton } from "../common/GoToBoardButton";
 import { Icon } from "../common/Icon";
 import { Logo } from "../common/Logo";
 import { ScreenBody, ScreenFooter } from "../common/Screen";
@@ -44,7 +45,7 @@ function WinGrid({ doneTasks }) {
 }
 
 /** Follows the Wrap-Up that closed the record `week`. */
-export function WrapUpCelebration({ week, onOpenBoard }) {
+export function WrapUpCelebration({ week }) {
   const styles = useStyles();
   const app = useApp();
   const doneTasks = week.snapshot.tasks.filter((task) => task.isDone);
@@ -72,11 +73,7 @@ export function WrapUpCelebration({ week, onOpenBoard }) {
             onPress={() => shareClosedWeekWins(app, week.id)}
           />
         )}
-        <Button
-          variant={hasWins ? "plain" : "primary"}
-          label="Go to my board"
-          onPress={onOpenBoard}
-        />
+        <GoToBoardButton variant={hasWins ? "plain" : "primary"} />
       </ScreenFooter>
     </>
   );

@@ -21,7 +21,7 @@ const COUNT_COLORS = {
 export function GroupHeader({ section, onToggle }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const { key, label, description, tasks, data, isFirst } = section;
   const { text, background } = COUNT_COLORS[key];
   const isExpanded = data.length > 0;
@@ -43,7 +43,11 @@ export function GroupHeader({ section, onToggle }) {
           <Text variant={isCompact ? "captionStrong" : "bodyMedium"}>
             {label}
           </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={hasLargeText ? 4 : 2}
+          >
             {description}
           </Text>
         </View>

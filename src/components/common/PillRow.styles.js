@@ -2,7 +2,7 @@ import { createThemedStyles } from "../../hooks/useTheme";
 import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
-  card: { gap: spacing.lg },
-  row: { flexDirection: "row", gap: spacing.md },
-  labels: { flex: 1, gap: spacing.xxs },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  cell: { flexGrow: 1, maxWidth: "100%" },
+  halfCell: { flexBasis: "40%" },
 }));

@@ -2,6 +2,8 @@ import { createThemedStyles } from "../../hooks/useTheme";
 import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-  option: { flexGrow: 1 },
+  card: { gap: spacing.lg },
+  row: { flexDirection: "row", gap: spacing.md },
+  column: { gap: spacing.md },
+  labels: { flexShrink: 1, gap: spacing.xxs },
 }));

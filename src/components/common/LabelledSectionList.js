@@ -1,9 +1,9 @@
 import { SectionList, View } from "react-native";
 import { SectionLabel } from "../common/Headers";
-import { useStyles } from "./TaskSectionList.styles";
+import { useStyles } from "./LabelledSectionList.styles";
 
 /** A virtualized list of `sections`, each `{ key, title, data }`, with the page gutter. */
-export function TaskSectionList(listProps) {
+export function LabelledSectionList(listProps) {
   const styles = useStyles();
   return (
     <SectionList

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useLayout } from "../../hooks/useLayout";
 import { Card } from "../common/Card";
 import { IconBadge } from "../common/IconBadge";
 import { Text } from "../common/Text";
@@ -7,9 +8,10 @@ import { useStyles } from "./InfoCard.styles";
 /** An icon beside a title and a message. `children` are the actions below them. */
 export function InfoCard({ icon, tone, title, message, children }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <IconBadge icon={icon} tone={tone} />
         <View style={styles.labels}>
           <Text role="heading" variant="bodyMedium">

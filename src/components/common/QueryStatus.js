@@ -5,8 +5,8 @@ import { ScreenBody } from "../common/Screen";
 import { Spinner } from "../common/Spinner";
 import { useStyles } from "./QueryStatus.styles";
 
-/** The body of a screen whose `query` of closed weeks is loading or has failed. */
-export function QueryStatus({ query }) {
+/** The body of a screen whose database `query` is loading or has failed. `subject` is a plural noun. */
+export function QueryStatus({ query, subject }) {
   const styles = useStyles();
   if (!query.error)
     return (
@@ -19,7 +19,7 @@ export function QueryStatus({ query }) {
       <EmptyState
         icon="alert-circle"
         tone="danger"
-        title="Couldn’t read your weeks"
+        title={`Couldn’t read your ${subject}`}
         message="They’re still on this phone. Try again, or close and reopen Quadrille."
       >
         <Button label="Try again" onPress={query.reload} />
