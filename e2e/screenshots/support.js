@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { AxeBuilder } from "@axe-core/playwright";
+import { findSeriousViolations } from "../support/axe";
 import { test as baseTest, expect } from "../support/fixtures";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
@@ -15,17 +15,6 @@ export const test = baseTest.extend({
     await runTest(page);
   },
 });
-
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
-    );
-}
 
 /** Saves the current state in light and dark, and checks each with axe. */
 export async function saveScreenshots(page, name) {
