@@ -235,7 +235,7 @@ test("a link to a missing task leads to the Board", async ({ page }) => {
   await openApp(page, { path: "/tasks/unknown" });
   await expect(page.getByText("This task is no longer here")).toBeVisible();
 
-  await tapButton(page, "Go to the Board");
+  await tapButton(page, "Go to my board");
 
   await expect(page.getByText("A clean page")).toBeVisible();
 });

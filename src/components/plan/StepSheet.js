@@ -11,6 +11,7 @@ import { deleteStep, moveStep, updateStep } from "../../store/stepActions";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { PillButton } from "../common/PillButton";
+import { PillRow } from "../common/PillRow";
 import { Sheet } from "../common/Sheet";
 import { TextField } from "../common/TextField";
 import { useStyles } from "./StepSheet.styles";
@@ -124,13 +125,12 @@ export function StepSheet({ steps, index, onClose }) {
           returnKeyType="done"
           onSubmitEditing={saveAndClose}
         />
-        <View style={styles.choices}>
+        <PillRow>
           {MINUTE_CHOICES.map((minutes) => (
             <PillButton
               key={minutes}
               label={formatMinutes(minutes)}
               isSelected={minutes === typedMinutes}
-              style={styles.growing}
               onPress={() =>
                 setValue("estimate", formatMinutes(minutes), {
                   shouldDirty: true,
@@ -139,7 +139,7 @@ export function StepSheet({ steps, index, onClose }) {
               }
             />
           ))}
-        </View>
+        </PillRow>
       </View>
     </Sheet>
   );

@@ -3,7 +3,6 @@ import { sizes, spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
   estimate: { gap: spacing.xs },
-  choices: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   iconButton: { width: sizes.button, height: sizes.button },
   growing: { flexGrow: 1 },

@@ -1,6 +1,5 @@
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { View } from "react-native";
 import { formatTime } from "../../domain/dateFormats";
 import { toDateString } from "../../domain/dates";
 import {
@@ -12,21 +11,22 @@ import {
   toTimedDeadline,
 } from "../../domain/deadlines";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { DateTimePicker } from "../common/DateTimePicker";
 import { PillButton } from "../common/PillButton";
+import { PillRow } from "../common/PillRow";
 import { Row, RowGroup } from "../common/Row";
 import { SwitchRow } from "../common/SelectionControls";
 import { Sheet } from "../common/Sheet";
-import { useStyles } from "./DeadlineSheet.styles";
 
 const DEFAULT_TIME = "17:00";
 
 /** Calls `onChange` with a deadline string, or with null to clear it, and then closes. */
 export function DeadlineSheet({ deadline, onChange, onClose }) {
-  const styles = useStyles();
   const { today, locale } = useCalendar();
+  const { isCompact } = useLayout();
   const [draft, setDraft] = useState(deadline ?? today);
   const [pickerMode, setPickerMode] = useState(null);
   const date = getDeadlineDate(draft);
@@ -68,18 +68,17 @@ export function DeadlineSheet({ deadline, onChange, onClose }) {
 
   return (
     <Sheet title="Deadline" footer={footer} onClose={onClose}>
-      <View style={styles.choices}>
+      <PillRow hasTwoColumns={isCompact}>
         {getDeadlineChoices(today).map((choice) => (
           <PillButton
             key={choice.label}
             label={choice.label}
-            style={styles.choice}
             onPress={() =>
               submitDeadline(replaceDeadlineDate(draft, choice.date))
             }
           />
         ))}
-      </View>
+      </PillRow>
       <RowGroup>
         <Row
           icon="calendar"

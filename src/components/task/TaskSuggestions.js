@@ -7,11 +7,10 @@ import { useApp, useAppStore } from "../../hooks/useApp";
 import { deleteTask } from "../../store/binActions";
 import { moveTask } from "../../store/taskActions";
 import { PillButton } from "../common/PillButton";
+import { PillRow } from "../common/PillRow";
 import { DelegateSheet } from "./DelegateSheet";
-import { useStyles } from "./TaskSuggestions.styles";
 
 function RolloverActions({ task, onDrop }) {
-  const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
   const [isDelegating, setIsDelegating] = useState(false);
@@ -25,26 +24,17 @@ function RolloverActions({ task, onDrop }) {
   }
 
   return (
-    <View style={styles.row}>
-      <PillButton
-        label="Break down"
-        style={styles.action}
-        onPress={handleBreakDown}
-      />
-      <PillButton
-        label="Delegate"
-        style={styles.action}
-        onPress={() => setIsDelegating(true)}
-      />
+    <PillRow>
+      <PillButton label="Break down" onPress={handleBreakDown} />
+      <PillButton label="Delegate" onPress={() => setIsDelegating(true)} />
       <PillButton
         label="Drop"
-        style={styles.action}
         onPress={onDrop ?? (() => deleteTask(app, task))}
       />
       {isDelegating && (
         <DelegateSheet task={task} onClose={() => setIsDelegating(false)} />
       )}
-    </View>
+    </PillRow>
   );
 }
 

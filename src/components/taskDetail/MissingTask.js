@@ -4,6 +4,7 @@ import { getTask } from "../../db/tasks";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { GoToBoardButton } from "../common/GoToBoardButton";
 import { NavigationHeader } from "../common/Headers";
 import { ScreenBody } from "../common/Screen";
 
@@ -47,10 +48,7 @@ export function MissingTask({ taskId }) {
             title="This task is no longer here"
             message="It was deleted for good, on this phone or on another of your devices."
           >
-            <Button
-              label="Go to the Board"
-              onPress={() => navigation.popTo("Tabs", { screen: "Board" })}
-            />
+            <GoToBoardButton />
           </EmptyState>
         )}
       </ScreenBody>
