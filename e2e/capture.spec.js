@@ -125,6 +125,27 @@ test("a hidden duplicate can be added anyway", async ({ page }) => {
   await expect(getTaskCard(page, "Learn Spanish")).toHaveCount(2);
 });
 
+test("a new step under a known task is appended to it", async ({ page }) => {
+  await seedTasks(page, [{ title: "Pack", zone: 1 }]);
+  await sortText(page, "pack\n  find passport");
+  await expect(getReviewItem(page, "Pack")).toContainText("1 new step");
+
+  await tapButton(page, "Add to board");
+
+  await expect(getTaskCard(page, "Pack")).toContainText("Next: Find passport");
+});
+
+test("an update can be added as a separate task", async ({ page }) => {
+  await seedTasks(page, [{ title: "Midterm exam", zone: 1 }]);
+  await sortText(page, "midterm exam Friday");
+
+  await getReviewItem(page, "Midterm exam").getByRole("button").tap();
+  await tapButton(page, "No, add it separately");
+  await tapButton(page, "Add to board");
+
+  await expect(getTaskCard(page, "Midterm exam")).toHaveCount(2);
+});
+
 test("unsorted tasks are sorted in one tap", async ({ page }) => {
   await typeDraft(page, TEXT);
   await tapButton(page, "Add unsorted");

@@ -1,14 +1,14 @@
-import { formatCount } from "./text";
+import { formatCount, preventLineBreaks } from "./text";
 import { ZONES, ZONE_LABELS } from "./zones";
 
 /*
- * Turns the items of `buildReview` and the user's edits into what the Review screen lists and saves.
- * An edit holds changed item fields, `isExcluded` for an unchecked item, or `isAddedAnyway`.
+ * Turns the items of `buildReview` and the user's edits into what the Review screen says and saves.
+ * An edit holds changed item fields, or `isExcluded` for an unchecked item.
  */
 
-const NO_BREAK_SPACE = "\u00a0";
-
-const isWin = (item) => item.action === "addWin" || item.action === "complete";
+export function isWin(item) {
+  return item.action === "addWin" || item.action === "complete";
+}
 
 export function createsTask(item) {
   return item.action === "add" || item.action === "addWin";
@@ -19,21 +19,12 @@ export function changesTask(item) {
 }
 
 export function applyItemEdits(items, editsByItemId) {
-  return items.map((item) => {
-    const editedItem = {
-      deferredUntil: null,
-      isExcluded: false,
-      ...item,
-      ...editsByItemId[item.id],
-    };
-    if (item.action !== "skip" || !editedItem.isAddedAnyway) return editedItem;
-    return {
-      ...editedItem,
-      action: item.isDone ? "addWin" : "add",
-      matchedTaskId: null,
-      matchedTaskChanges: null,
-    };
-  });
+  return items.map((item) => ({
+    deferredUntil: null,
+    isExcluded: false,
+    ...item,
+    ...editsByItemId[item.id],
+  }));
 }
 
 /** Returns "3 tasks, 1 win", for the items that are checked. */
@@ -46,9 +37,7 @@ export function summarizeItems(items) {
   ];
   return parts
     .filter(([count]) => count > 0)
-    .map(([count, noun]) =>
-      formatCount(count, noun).replace(" ", NO_BREAK_SPACE),
-    )
+    .map(([count, noun]) => preventLineBreaks(formatCount(count, noun)))
     .join(", ");
 }
 
@@ -89,75 +78,12 @@ export function describeTaskChanges(item) {
       `${formatCount(item.tickedStepIds.length, "step")} ticked`,
     note && "more in its note",
   ].filter(Boolean);
-  const verb = item.action === "complete" ? "Ticks off" : "Updates";
-  return `${verb} the task on your board${changes.length > 0 ? `: ${changes.join(", ")}` : ""}`;
-}
-
-function createSection(key, label, items) {
-  if (items.length === 0) return [];
-  return [
-    { type: "heading", key, label },
-    ...items.map((item) => ({ type: "item", key: `item:${item.id}`, item })),
-  ];
-}
-
-function createProjectSections(items) {
-  const projectNames = [
-    ...new Set(items.map((item) => item.tagNames[0])),
-  ].filter(Boolean);
-  return [
-    ...projectNames.flatMap((name) =>
-      createSection(
-        `project:${name}`,
-        name,
-        items.filter((item) => item.tagNames[0] === name),
-      ),
-    ),
-    ...createSection(
-      "noProject",
-      projectNames.length > 0 ? "No project" : "Tasks",
-      items.filter((item) => item.tagNames.length === 0),
-    ),
-  ];
-}
-
-/** Returns the list rows: urgent items, questions, the Later offer, projects, updates, wins and duplicates. */
-export function buildReviewRows(items, questions, areDuplicatesShown) {
-  const urgentItems = items.filter(
-    (item) =>
-      item.isUrgent && (item.action === "add" || item.action === "update"),
-  );
-  const selectOtherItems = (action) =>
-    items.filter((item) => item.action === action && !item.isUrgent);
-  const duplicates = items.filter((item) => item.action === "skip");
-  return [
-    ...createSection("urgent", "Urgent", urgentItems),
-    ...questions.map((question) => ({
-      type: "question",
-      key: question.id,
-      question,
-    })),
-    { type: "laterOffer", key: "laterOffer" },
-    ...createProjectSections(selectOtherItems("add")),
-    ...createSection("updates", "Updates", selectOtherItems("update")),
-    ...createSection("wins", "Wins", items.filter(isWin)),
-    ...(duplicates.length > 0
-      ? [
-          {
-            type: "duplicateToggle",
-            key: "duplicates",
-            count: duplicates.length,
-          },
-        ]
-      : []),
-    ...(areDuplicatesShown
-      ? duplicates.map((item) => ({
-          type: "duplicate",
-          key: `duplicate:${item.id}`,
-          item,
-        }))
-      : []),
-  ];
+  const effect =
+    item.action === "complete"
+      ? "Ticks off the task on your board"
+      : "Updates the task on your board";
+  if (changes.length === 0) return effect;
+  return `${effect}: ${changes.map(preventLineBreaks).join(", ")}`;
 }
 
 /** Returns the fields of the task that `item` creates, with its `steps` and `tagNames`. */

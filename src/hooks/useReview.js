@@ -15,7 +15,7 @@ export function useReview(capture) {
   const app = useApp();
   const [review, setReview] = useState(capture.review);
   const [isAdding, setIsAdding] = useState(false);
-  const { classification, answers, edits } = review;
+  const { classification, answers, separateItemIds, edits } = review;
 
   // Once adding starts, a new context would turn every item into a duplicate of its own task.
   const queryContext = useCallback(
@@ -31,9 +31,9 @@ export function useReview(capture) {
   const result = useMemo(
     () =>
       context
-        ? buildReview(classification, { ...context, answers })
+        ? buildReview(classification, { ...context, answers, separateItemIds })
         : { items: [], questions: [] },
-    [classification, context, answers],
+    [classification, context, answers, separateItemIds],
   );
   const items = useMemo(
     () => applyItemEdits(result.items, edits),
@@ -68,6 +68,8 @@ export function useReview(capture) {
     questions: result.questions,
     answerQuestion: (questionId, optionIndex) =>
       updateReview({ answers: { ...answers, [questionId]: optionIndex } }),
+    addSeparately: (itemId) =>
+      updateReview({ separateItemIds: [...separateItemIds, itemId] }),
     editItems,
     addItems,
   };

@@ -17,6 +17,7 @@ function CaptureReview({ capture, navigation }) {
     items,
     questions,
     answerQuestion,
+    addSeparately,
     editItems,
     addItems,
   } = useReview(capture);
@@ -55,6 +56,7 @@ function CaptureReview({ capture, navigation }) {
         items={items}
         questions={questions}
         onAnswer={answerQuestion}
+        onAddSeparately={addSeparately}
         onEditItems={editItems}
       />
       <ScreenFooter>

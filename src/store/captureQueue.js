@@ -22,7 +22,7 @@ function setSortJob(app, captureId, job) {
 async function runSortJob(app, capture, options) {
   try {
     const result = await classifyCapture(app, capture, options);
-    const review = { ...result, answers: {}, edits: {} };
+    const review = { ...result, answers: {}, separateItemIds: [], edits: {} };
     await saveCaptureChanges(app, async (transaction) => {
       const isStored = await writeCaptureChanges(transaction, capture.id, {
         status: "review",

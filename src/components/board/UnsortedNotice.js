@@ -1,6 +1,6 @@
 import { formatCount } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
-import { sortUnsortedTasks } from "../../store/reviewActions";
+import { sortUnsortedTasks } from "../../store/unsortedActions";
 import { Notice } from "../common/Notice";
 
 export function UnsortedNotice({ tasks }) {

@@ -70,6 +70,9 @@ export function CaptureSheet({ captureId, onClose }) {
           onPress={() => sortAndReview()}
         />
       )}
+      {!isReady && !canSortOnDevice && !isOnline && (
+        <Button label="OK" onPress={onClose} />
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -4,10 +4,14 @@ import { PillButton } from "../common/PillButton";
 import { Text } from "../common/Text";
 import { useStyles } from "./QuestionCard.styles";
 
-export function QuestionCard({ question, onAnswer }) {
+/** `item` is the line that `question` is about. */
+export function QuestionCard({ question, item, onAnswer }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={question.prompt} style={styles.card}>
+      {question.type === "transcription" && (
+        <Text variant="bodyMedium">{item.title}</Text>
+      )}
       <Text variant="callout">{question.prompt}</Text>
       <ButtonRow>
         {question.options.map((option, index) => {

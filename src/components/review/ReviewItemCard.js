@@ -5,7 +5,7 @@ import {
   isDeferred,
 } from "../../domain/deferral";
 import { describeRecurrenceRule } from "../../domain/recurrence/rule";
-import { changesTask, describeTaskChanges } from "../../domain/review";
+import { changesTask } from "../../domain/review";
 import { findActiveTagByName } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
 import { useCalendar } from "../../hooks/useCalendar";
@@ -16,6 +16,7 @@ import { Checkbox } from "../common/SelectionControls";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { DeadlineChip } from "../task/DeadlineChip";
+import { TaskChanges } from "./TaskChanges";
 import { useStyles } from "./ReviewItemCard.styles";
 
 const MAX_DETAIL_LINES = 6;
@@ -36,25 +37,6 @@ function NewTaskChips({ item, tags }) {
       {item.tagNames.map((name) => (
         <TagChip key={name} tag={findActiveTagByName(tags, name)} />
       ))}
-    </>
-  );
-}
-
-/** Says what the item changes in its matched task, with the text that it appends. */
-function TaskChanges({ item }) {
-  const newTexts = [...item.steps.map((step) => step.text), item.note].filter(
-    Boolean,
-  );
-  return (
-    <>
-      <Text variant="caption" color="secondaryText">
-        {describeTaskChanges(item)}
-      </Text>
-      {newTexts.length > 0 && (
-        <Text variant="caption" numberOfLines={MAX_DETAIL_LINES}>
-          {newTexts.map((text) => `+ ${text}`).join("\n")}
-        </Text>
-      )}
     </>
   );
 }
@@ -85,26 +67,9 @@ function ItemChips({ item, tags }) {
   );
 }
 
-/** `tags` holds a tag for each of the item's names. An item that matches a task is not editable. */
-export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
+/** `tags` holds a tag for each of the item's names. */
+export function ReviewItemCard({ item, tags, onToggle, onOpen }) {
   const styles = useStyles();
-  const content = (
-    <>
-      <View style={styles.summary}>
-        <Text
-          variant="bodyMedium"
-          color={item.isDone || item.isExcluded ? "secondaryText" : "text"}
-          isStruck={item.isDone}
-        >
-          {item.title}
-        </Text>
-        {changesTask(item) && <TaskChanges item={item} />}
-        {!item.isDone && <ItemChips item={item} tags={tags} />}
-      </View>
-      <Icon size={17} {...TRAILING_ICONS[item.action]} />
-    </>
-  );
-
   return (
     <Card testID="review-item" isPadded={false} style={styles.card}>
       <Checkbox
@@ -113,17 +78,28 @@ export function ReviewItemCard({ item, tags, onToggle, onEdit }) {
         onChange={onToggle}
         style={styles.checkbox}
       />
-      {changesTask(item) ? (
-        <View style={styles.body}>{content}</View>
-      ) : (
-        <Touchable
-          accessibilityHint="Edits this task"
-          onPress={onEdit}
-          style={styles.body}
-        >
-          {content}
-        </Touchable>
-      )}
+      <Touchable
+        accessibilityHint={
+          changesTask(item) ? "Shows the task it matches" : "Edits this task"
+        }
+        onPress={onOpen}
+        style={styles.body}
+      >
+        <View style={styles.summary}>
+          <Text
+            variant="bodyMedium"
+            color={item.isDone || item.isExcluded ? "secondaryText" : "text"}
+            isStruck={item.isDone}
+          >
+            {item.title}
+          </Text>
+          {changesTask(item) && (
+            <TaskChanges item={item} maxLineCount={MAX_DETAIL_LINES} />
+          )}
+          {!item.isDone && <ItemChips item={item} tags={tags} />}
+        </View>
+        <Icon size={17} {...TRAILING_ICONS[item.action]} />
+      </Touchable>
     </Card>
   );
 }

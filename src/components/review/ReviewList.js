@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { FlatList, View } from "react-native";
 import { suggestDeferral } from "../../domain/deferral";
-import { buildReviewRows } from "../../domain/review";
+import { changesTask, createsTask } from "../../domain/review";
+import { buildReviewRows } from "../../domain/reviewRows";
 import { previewTags } from "../../domain/tags";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTags } from "../../hooks/useTags";
@@ -9,6 +10,7 @@ import { EmptyState } from "../common/EmptyState";
 import { SectionLabel } from "../common/Headers";
 import { DuplicateRow, DuplicateToggle } from "./DuplicateRows";
 import { LaterOffer } from "./LaterOffer";
+import { MatchedItemSheet } from "./MatchedItemSheet";
 import { QuestionCard } from "./QuestionCard";
 import { ReviewItemCard } from "./ReviewItemCard";
 import { ReviewItemSheet } from "./ReviewItemSheet";
@@ -25,13 +27,19 @@ function AllDuplicatesMessage() {
   );
 }
 
-export function ReviewList({ items, questions, onAnswer, onEditItems }) {
+export function ReviewList({
+  items,
+  questions,
+  onAnswer,
+  onAddSeparately,
+  onEditItems,
+}) {
   const styles = useStyles();
   const calendar = useCalendar();
   const [areDuplicatesShown, setAreDuplicatesShown] = useState(false);
-  const [editedItemId, setEditedItemId] = useState(null);
+  const [openItemId, setOpenItemId] = useState(null);
 
-  const editedItem = items.find((item) => item.id === editedItemId);
+  const openItem = items.find((item) => item.id === openItemId);
   const distantItems = items.filter(
     (item) =>
       item.action === "add" &&
@@ -45,8 +53,13 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
   const editItem = (id, changes) => onEditItems([{ id, ...changes }]);
 
   function handleSave(changes) {
-    editItem(editedItemId, changes);
-    setEditedItemId(null);
+    editItem(openItemId, changes);
+    setOpenItemId(null);
+  }
+
+  function handleAddSeparately() {
+    onAddSeparately(openItemId);
+    setOpenItemId(null);
   }
 
   function renderRow({ item: { type, key, label, item, question, count } }) {
@@ -63,6 +76,7 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
         return (
           <QuestionCard
             question={question}
+            item={items.find(({ id }) => id === question.itemId)}
             onAnswer={(index) => onAnswer(question.id, index)}
           />
         );
@@ -82,10 +96,7 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
         );
       case "duplicate":
         return (
-          <DuplicateRow
-            item={item}
-            onAdd={() => editItem(item.id, { isAddedAnyway: true })}
-          />
+          <DuplicateRow item={item} onAdd={() => onAddSeparately(item.id)} />
         );
       default:
         return (
@@ -95,7 +106,7 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
             onToggle={(isIncluded) =>
               editItem(item.id, { isExcluded: !isIncluded })
             }
-            onEdit={() => setEditedItemId(item.id)}
+            onOpen={() => setOpenItemId(item.id)}
           />
         );
     }
@@ -113,9 +124,16 @@ export function ReviewList({ items, questions, onAnswer, onEditItems }) {
         windowSize={5}
         contentContainerStyle={styles.content}
       />
-      {editedItem && (
+      {openItem && changesTask(openItem) && (
+        <MatchedItemSheet
+          item={openItem}
+          onAddSeparately={handleAddSeparately}
+          onClose={() => setOpenItemId(null)}
+        />
+      )}
+      {openItem && createsTask(openItem) && (
         <ReviewItemSheet
-          item={editedItem}
+          item={openItem}
           proposedTagNames={tagNames}
           onSave={handleSave}
         />

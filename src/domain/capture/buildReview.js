@@ -54,7 +54,11 @@ export function buildReview(classification, context) {
     },
   );
   const drafts = lines.map(({ draft }) => draft);
-  const duplicateQuestions = resolveDuplicates(drafts, tagIndex, context);
+  const duplicateQuestions = resolveDuplicates(
+    drafts.filter(({ id }) => !context.separateItemIds?.includes(id)),
+    tagIndex,
+    context,
+  );
   const deadlineQuestions = drafts
     .filter(needsDeadlineQuestion)
     .map((draft) => resolveDeadlineQuestion(draft, context));

@@ -1,6 +1,7 @@
 /*
- * `context` is `{ rawText, kind, capturedAt, locale, weekStartsOn, tasks, tags, answers }`, where
- * `kind` is "text", "voice" or "photo" and `answers` maps a Question's id to an option index.
+ * `context` is `{ rawText, kind, capturedAt, locale, weekStartsOn, tasks, tags }`, where `kind` is
+ * "text", "voice" or "photo". Its optional `answers` maps a Question's id to an option index, and
+ * its optional `separateItemIds` names the items that the user adds whatever they match.
  */
 export { buildReview } from "./buildReview";
 export { classifyText } from "./classifyText";

@@ -5,11 +5,7 @@ import { applyItemEdits } from "../../domain/review";
 import { getBoardTasks } from "../boardStore";
 import { getCaptureContext } from "../captureContext";
 import { submitDraft, updateDraft } from "../draftActions";
-import {
-  addDraftUnsorted,
-  addReviewItems,
-  sortUnsortedTasks,
-} from "../reviewActions";
+import { addReviewItems } from "../reviewActions";
 import { deleteStep } from "../stepActions";
 import { wrapUpWeek } from "../wrapUpActions";
 
@@ -32,11 +28,6 @@ async function reviewPage(app, text) {
 async function addPage(app, text) {
   const { capture, items } = await reviewPage(app, text);
   await addReviewItems(app, capture, items);
-}
-
-async function addUnsorted(app, text) {
-  await updateDraft(app, { text });
-  return addDraftUnsorted(app);
 }
 
 test("a double tap on Add creates each task once", async () => {
@@ -86,36 +77,6 @@ test("a re-scan does not restore an appended step that the user deleted", async 
   await addPage(app, "Pack\n  charger");
 
   expect(getBoardTasks(app)).toMatchObject([{ steps: [] }]);
-});
-
-test("Add unsorted keeps a starred line in Critical", async () => {
-  const app = await createTestApp();
-
-  await addUnsorted(app, "★ mend fence");
-
-  expect(getBoardTasks(app)).toMatchObject([{ zone: 1, unsorted: false }]);
-});
-
-test("a failed Add unsorted keeps the draft", async () => {
-  const app = await createTestApp();
-  await app.database.read((connection) =>
-    connection.execAsync("DROP TABLE weekEntries"),
-  );
-  jest.spyOn(console, "error").mockImplementationOnce(() => {});
-
-  await addUnsorted(app, "buy milk");
-
-  expect(app.stores.capture.getState().draft.text).toBe("buy milk");
-});
-
-test("Undo of sorting makes the tasks unsorted again", async () => {
-  const app = await createTestApp();
-  await addUnsorted(app, "scroll news");
-  await sortUnsortedTasks(app);
-
-  await app.stores.toast.getState().toast.action.onPress();
-
-  expect(getBoardTasks(app)).toMatchObject([{ zone: 2, unsorted: true }]);
 });
 
 test("a page that was added has only duplicates when it is reviewed again", async () => {

@@ -215,3 +215,14 @@ describe("typing a task that is not open", () => {
 test("a fingerprint omits a closing remark on low priority", () => {
   expect(createFingerprint("clean garage (not urgent)")).toBe("clean garage");
 });
+
+test.each([
+  ["a duplicate", "exam"],
+  ["an update", "exam Friday"],
+])("%s that the user adds separately creates a task", (description, text) => {
+  const context = { tasks: [{ title: "Exam" }], separateItemIds: ["item-0"] };
+
+  expect(getItems(text, context)).toMatchObject([
+    { action: "add", matchedTaskId: null, matchedTaskChanges: null },
+  ]);
+});

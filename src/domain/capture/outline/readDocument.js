@@ -5,7 +5,8 @@ import {
   SYLLABUS_SECTIONS,
 } from "../words/lists";
 import { createAlternation } from "../words/wordList";
-import { isListItem, normalizeLabel } from "./readHeading";
+import { normalizeLabel } from "./classifyHeading";
+import { isListItem } from "./readHeading";
 
 const NAME = "\\p{Lu}[\\p{L}.'’-]*(?: \\p{Lu}[\\p{L}.'’-]*){0,2}";
 const GREETING = new RegExp(

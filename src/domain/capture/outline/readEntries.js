@@ -4,13 +4,14 @@ import {
 } from "../schedule/findSchedule";
 import { joinParts, splitWords } from "../strings";
 import { COMMENT_OPENERS } from "../words/prose";
+import { classifyHeading } from "./classifyHeading";
 import {
   createPhrasePattern,
   isFiller,
   removeFillers,
   removeHesitations,
 } from "./fillers";
-import { classifyHeading, isNounPhrase } from "./readHeading";
+import { isNounPhrase } from "./readHeading";
 import { readAttributes, readMarks, removeBullet } from "./readMarks";
 import { splitClauses } from "./splitClauses";
 import { splitSentences } from "./splitSentences";

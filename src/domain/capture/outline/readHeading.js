@@ -1,18 +1,7 @@
-import {
-  findSchedule,
-  parseStandaloneSchedule,
-} from "../schedule/findSchedule";
 import { splitWords, trimSeparators } from "../strings";
-import {
-  DONE_LABELS,
-  LIST_NOUNS,
-  LIST_TITLE_WORDS,
-  NAMED_LISTS,
-  OPEN_LABELS,
-  TITLE_SUFFIXES,
-  URGENT_LABELS,
-} from "../words/lists";
+import { NAMED_LISTS, TITLE_SUFFIXES } from "../words/lists";
 import { CLEAR_VERBS, isVerb, TASK_NOUNS } from "../words/verbs";
+import { classifyHeading, normalizeLabel } from "./classifyHeading";
 import { startsWithCommand } from "./fillers";
 import { readMarks } from "./readMarks";
 
@@ -25,67 +14,6 @@ const DECORATED_HEADING = /^(?:={2,} ?(.+?) ?={2,}|-{2,} ?(.+?) ?-{2,})$/;
 const LEADING_MARK = /^(?:\* |\[x\]|[☑☒])/i;
 const UPPER_CASE_NAME = /^[A-Z][A-Z &/]+$/;
 const UNAMBIGUOUS_TITLE_WORD = /todo|task|list|dump|week|day|tomorrow/;
-const WEEK_TITLE = /^(?:week (?:of|commencing|starting|beginning)|w c) .*\d/;
-const WEEK_NUMBER = /^week \d+$/;
-const POSSESSIVE_DAY = /^(\w+day|tomorrow)['’]s\b/i;
-
-/** Returns the form in which headings and table cells are looked up in word lists. */
-export function normalizeLabel(text) {
-  return splitWords(text)
-    .join(" ")
-    .replace(/\bto do(s?)\b/, "todo$1");
-}
-
-function isListTitle(label) {
-  const words = label.split(" ");
-  const hasOnlyTitleWords = words.every(
-    (word) => LIST_NOUNS.has(word) || LIST_TITLE_WORDS.has(word),
-  );
-  const isTitle =
-    hasOnlyTitleWords &&
-    words.some((word) => LIST_NOUNS.has(word)) &&
-    !startsWithCommand(label);
-  return (
-    isTitle ||
-    OPEN_LABELS.has(label) ||
-    WEEK_TITLE.test(label) ||
-    /^(?:i )?(?:need|have) to$/.test(label)
-  );
-}
-
-/**
- * Returns the fields that a heading with the text `name` gives its lines. `kind` is "title" (none),
- * "status" (`isDone`, `isUrgent`), "day" (`scheduleText`) or "project" (`header`).
- */
-export function classifyHeading(name, context) {
-  const label = normalizeLabel(name);
-  if (DONE_LABELS.has(label)) return { kind: "status", isDone: true };
-  if (URGENT_LABELS.has(label)) return { kind: "status", isUrgent: true };
-  if (isListTitle(label)) return { kind: "title" };
-
-  const { text, isUrgent } = readMarks(name);
-  const schedule =
-    parseStandaloneSchedule(text, context) ??
-    findSchedule(text.replace(POSSESSIVE_DAY, "$1"), context);
-  if (!schedule?.hasDate && !schedule?.recurrenceRule)
-    return { kind: "project", header: text, isUrgent };
-  const scheduleText = schedule.phrase;
-  const remainingLabel = normalizeLabel(
-    schedule.remainingText.replace(schedule.deadlineText, ""),
-  );
-  if (
-    !remainingLabel ||
-    isListTitle(remainingLabel) ||
-    WEEK_NUMBER.test(remainingLabel)
-  )
-    return { kind: "day", scheduleText, isUrgent, isOnlyDay: !remainingLabel };
-  return {
-    kind: "project",
-    header: schedule.remainingText,
-    scheduleText,
-    isUrgent,
-  };
-}
 
 function readMarkedName(line) {
   const match =

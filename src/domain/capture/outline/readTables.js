@@ -10,8 +10,8 @@ import {
   URGENT_LABELS,
 } from "../words/lists";
 import { isVerb } from "../words/verbs";
+import { normalizeLabel } from "./classifyHeading";
 import { startsWithCommand } from "./fillers";
-import { normalizeLabel } from "./readHeading";
 import { readMarks, removeBold, removeBullet } from "./readMarks";
 
 const DELIMITERS = ["\t", "|", ",", ";"];

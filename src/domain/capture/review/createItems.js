@@ -73,7 +73,6 @@ function addDetailKeyChanges({ matchedTask, matchedTaskChanges }, detailKeys) {
   };
 }
 
-/** Returns the items that create a task, or would if a skipped one is added anyway. */
 function createNewTaskItems(item, headerNote) {
   const { steps, note } = limitSteps(
     { steps: item.steps, note: joinParts([item.note, headerNote], "\n") },
@@ -144,6 +143,7 @@ export function createItems(draft) {
     matchedTaskId: matchedTask?.id ?? null,
     matchedTaskChanges: matchedTask && addDetailKeyChanges(draft, detailKeys),
   };
+  if (item.action === "skip") return [item];
   return item.action === "update" || item.action === "complete"
     ? createUpdateItems(item, matchedTask)
     : createNewTaskItems(item, headerNote);

@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isExists } from "date-fns/isExists";
 import { setDay } from "date-fns/setDay";
 
-import { createExactTime, createParser, Requires } from "./createParser";
+import { createExactTime, createParser } from "./createParser";
 import { getNextMonthStart, getWeekdayOnOrAfter } from "./dateArithmetic";
 import {
   DAY_NUMBER,
@@ -19,6 +19,7 @@ import {
   WORD_ORDINAL,
 } from "./patterns";
 import { readSurroundings } from "./readSurroundings";
+import { Requires } from "./results";
 
 // A date without a year that passed longer ago than this means next year.
 const MAX_OVERDUE_DAYS = 45;

@@ -1,19 +1,6 @@
 import { Meridiem } from "chrono-node/en";
 
-/** Result tags that name the context in which a phrase counts as a deadline. */
-export const Requires = {
-  NOTHING: "requires/nothing",
-  // Any position except as a noun's modifier: "plan Sunday lunch".
-  ADVERBIAL_POSITION: "requires/adverbialPosition",
-  CLAUSE_EDGE: "requires/clauseEdge",
-  CLAUSE_END: "requires/clauseEnd",
-  PREPOSITION: "requires/preposition",
-  DUE_KEYWORD: "requires/dueKeyword",
-  ADJACENT_PHRASE: "requires/adjacentPhrase",
-};
-
-/** The tag of a phrase that says more than the deadline stores, such as a date range. */
-export const KEEP_IN_TITLE = "keepInTitle";
+import { KEEP_IN_TITLE } from "./results";
 
 /** Returns components with a certain meridiem, which marks `hour` as a 24-hour value. */
 export function createExactTime(hour, minute) {

@@ -7,10 +7,11 @@ import { calendarDateParsers } from "./calendarDateParsers";
 import { findRecurrence } from "./findRecurrence";
 import { SCHEDULE_HINT } from "./patterns";
 import { readSurroundings } from "./readSurroundings";
-import { getEndIndex, refiners } from "./refiners";
+import { refiners } from "./refiners";
 import { relativeDateParsers } from "./relativeDateParsers";
 import { isPartOfTitle, maskSpan, removeSpans } from "./removePhrases";
 import { resolveDeadline } from "./resolveDeadline";
+import { getEndIndex } from "./results";
 import { timeParsers } from "./timeParsers";
 
 // chrono copies the remaining text after each match, so its input is bounded.

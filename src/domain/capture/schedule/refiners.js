@@ -8,33 +8,14 @@ import {
   UNITS,
 } from "../words/dates";
 import { isVerb } from "../words/verbs";
-import { KEEP_IN_TITLE, Requires } from "./createParser";
+import { mergeAdjacentResults, removeOverlaps } from "./mergeResults";
 import { readSurroundings } from "./readSurroundings";
+import { getEndIndex, getRequirement, isVagueTime, Requires } from "./results";
 
 // Characters that join a phrase to a longer token: a URL, a file name, a price or a range.
 const JOINED_BEFORE = /(?:[a-z\dÀ-ž/\\_#$€£=~+]|\S[-–.@]|\d[:,])$/i;
 const JOINED_AFTER = /^(?:[À-ž/\\_%"”=~+°]|[-–.@][a-z\d]|[:,]\d)/i;
-const PHRASE_GAP =
-  /^[,.]? ?(?:\(|[-–—@] ?|(?:at|on|by|before|around|from) )?$/i;
 const FOLLOWING_TIME = /^ \d\d?(?::\d\d| ?[ap]\.?m\b)/i;
-const COMPONENT_NAMES = [
-  "year",
-  "month",
-  "day",
-  "weekday",
-  "hour",
-  "minute",
-  "meridiem",
-];
-
-export function getEndIndex(result) {
-  return result.index + result.text.length;
-}
-
-function getRequirement(result) {
-  const tags = result.tags();
-  return Object.values(Requires).find((tag) => tags.has(tag));
-}
 
 function isWholeToken(text, result) {
   const endIndex = getEndIndex(result);
@@ -71,84 +52,6 @@ function removeNonDates({ text }, results) {
   return results.filter(
     (result) => isWholeToken(text, result) && !hasOtherMeaning(text, result),
   );
-}
-
-/** Of two overlapping results, keeps the longer one. */
-function removeOverlaps(context, results) {
-  const keptResults = [];
-  for (const result of results) {
-    const previous = keptResults.at(-1);
-    if (!previous || result.index >= getEndIndex(previous))
-      keptResults.push(result);
-    else if (result.text.length > previous.text.length)
-      keptResults[keptResults.length - 1] = result;
-  }
-  return keptResults;
-}
-
-function canMerge(text, first, second) {
-  const haveBoth = (component) =>
-    first.start.isCertain(component) && second.start.isCertain(component);
-  const hasOneWeekday =
-    first.start.isCertain("weekday") !== second.start.isCertain("weekday");
-  return (
-    PHRASE_GAP.test(text.slice(getEndIndex(first), second.index)) &&
-    !haveBoth("hour") &&
-    (!haveBoth("day") || hasOneWeekday)
-  );
-}
-
-function getMergedRequirement(results) {
-  const requirements = results
-    .filter(
-      (result) =>
-        result.start.isCertain("hour") ||
-        getRequirement(result) !== Requires.ADJACENT_PHRASE,
-    )
-    .map(getRequirement);
-  // A part of the day alone confirms nothing: "Saturday night fever".
-  if (requirements.length === 0) return Requires.ADJACENT_PHRASE;
-  return requirements.length === 2 || requirements[0] === Requires.NOTHING
-    ? Requires.NOTHING
-    : Requires.ADVERBIAL_POSITION;
-}
-
-function mergeResults(context, first, second) {
-  const gap = context.text.slice(getEndIndex(first), second.index);
-  const closesBracket =
-    gap.includes("(") && context.text[getEndIndex(second)] === ")";
-  // In "Fri 31st" the date comes from "31st"; the weekday is kept to detect a mismatch.
-  const sources = first.start.isCertain("weekday")
-    ? [second, first]
-    : [first, second];
-  const components = {};
-  for (const name of COMPONENT_NAMES) {
-    const source = sources.find(({ start }) => start.isCertain(name));
-    if (source) components[name] = source.start.get(name);
-  }
-  const merged = context.createParsingResult(
-    first.index,
-    getEndIndex(second) + (closesBracket ? 1 : 0),
-    components,
-  );
-  if (sources.some((result) => result.tags().has(KEEP_IN_TITLE)))
-    merged.addTag(KEEP_IN_TITLE);
-  return merged.addTag(getMergedRequirement(sources));
-}
-
-function mergeAdjacentResults(context, results) {
-  const mergedResults = [];
-  for (const result of results) {
-    const previous = mergedResults.at(-1);
-    if (previous && canMerge(context.text, previous, result))
-      mergedResults[mergedResults.length - 1] = mergeResults(
-        context,
-        previous,
-        result,
-      );
-    else mergedResults.push(result);
-  }
-  return mergedResults;
 }
 
 function meetsRequirement(requirement, surroundings) {
@@ -196,11 +99,7 @@ function isTitleOfWork({ text }, { previousWord, nextWord }) {
 /** Drops the results that their context does not mark as deadlines, unless `isKnownSchedule`. */
 function removeNonDeadlines({ text, option }, results) {
   if (option.isKnownSchedule)
-    return results.filter(
-      (result) =>
-        result.start.isCertain("hour") ||
-        getRequirement(result) !== Requires.ADJACENT_PHRASE,
-    );
+    return results.filter((result) => !isVagueTime(result));
   return results.filter((result) => {
     const surroundings = readSurroundings(
       text,

@@ -19,7 +19,7 @@ import {
   TOMORROW_PHRASES,
 } from "../words/dates";
 import { createAlternation } from "../words/wordList";
-import { createParser, Requires } from "./createParser";
+import { createParser } from "./createParser";
 import {
   addDuration,
   getNextMonthStart,
@@ -34,6 +34,7 @@ import {
   parseWeekday,
   WEEKDAY,
 } from "./patterns";
+import { Requires } from "./results";
 
 const FRIDAY = 5;
 const SATURDAY = 6;

@@ -1,7 +1,7 @@
 import { trimSeparators } from "../strings";
 import { TIME_ZONES } from "../words/dates";
 import { isVerb, PLANNING_VERBS, TASK_NOUNS } from "../words/verbs";
-import { KEEP_IN_TITLE } from "./createParser";
+import { KEEP_IN_TITLE } from "./results";
 
 const PLACEHOLDER = "\u0001";
 const PLACEHOLDER_RUN = new RegExp(

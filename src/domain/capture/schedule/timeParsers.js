@@ -2,7 +2,7 @@ import { parse } from "chrono-node/en";
 
 import { splitWords } from "../strings";
 import { AMOUNT_VERBS } from "../words/dates";
-import { createExactTime, createParser, Requires } from "./createParser";
+import { createExactTime, createParser } from "./createParser";
 import { addDuration } from "./dateArithmetic";
 import {
   COUNT,
@@ -12,6 +12,7 @@ import {
   NUMBER_WORD,
   parseNumber,
 } from "./patterns";
+import { Requires } from "./results";
 
 const HOUR_12 = "(?:1[0-2]|0?[1-9])";
 const HOUR_24 = "(?:2[0-3]|[01]?\\d)";
