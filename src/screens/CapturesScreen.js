@@ -22,11 +22,11 @@ const STATUS_TONES = {
   pending: "warning",
   failed: "danger",
 };
-const MAX_PREVIEW_LENGTH = 50;
+const MAX_PREVIEW_LENGTH = 36;
 
 function getPreview({ kind, photoIds, rawText }) {
   if (kind === "photo") return formatCount(photoIds.length, "scanned page");
-  const characters = [...rawText.trim().replace(/\s*\n\s*/g, " · ")];
+  const characters = [...rawText.trim().replace(/:?\s*\n\s*/g, " · ")];
   return (
     characters.slice(0, MAX_PREVIEW_LENGTH).join("") +
     (characters.length > MAX_PREVIEW_LENGTH ? "…" : "")

@@ -40,7 +40,7 @@ export function ListeningPanel({ onStop }) {
           <Icon name="mic" size={30} color="onPrimary" />
         </Touchable>
       </View>
-      <Text role="heading" aria-live="polite" variant="heading">
+      <Text role="heading" variant="heading">
         Listening…
       </Text>
       <Text variant="caption" color="secondaryText" isCentered>

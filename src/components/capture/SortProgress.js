@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTheme } from "../../hooks/useTheme";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -30,11 +31,14 @@ export function SortProgress({ capture, uploadProgress, onCancel }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isUploading = capture.photoIds.length > 0 && uploadProgress < 1;
+  const { title, message } = describeProgress(capture, uploadProgress);
+  useAnnouncement(title);
+
   return (
     <>
-      <Card isPadded={false} aria-live="polite" style={styles.card}>
+      <Card isPadded={false} style={styles.card}>
         <ScreenBody>
-          <EmptyState {...describeProgress(capture, uploadProgress)}>
+          <EmptyState title={title} message={message}>
             <View style={styles.indicator}>
               {isUploading ? (
                 <ProgressBar progress={uploadProgress} color={colors.primary} />
