@@ -2,9 +2,9 @@ import { useEffect } from "react";
 import { useSharedValue, withTiming } from "react-native-reanimated";
 import { durations } from "../theme";
 
-/** Returns a shared value that starts at `value` and animates to each later one. */
-export function useAnimatedNumber(value) {
-  const sharedValue = useSharedValue(value);
+/** Returns a shared value that starts at `initialValue` and animates to each `value`. */
+export function useAnimatedNumber(value, initialValue = value) {
+  const sharedValue = useSharedValue(initialValue);
   useEffect(() => {
     sharedValue.set(withTiming(value, { duration: durations.medium }));
   }, [sharedValue, value]);

@@ -53,9 +53,10 @@ export function BoardScreen({ navigation }) {
     (task) => <BoardTaskCard task={task} onOpenMenu={setMenuTaskId} />,
     [],
   );
-  const renderPage = (zone) => (
+  const renderPage = (zone, isOffScreen) => (
     <ZonePage
       zone={zone}
+      isOffScreen={isOffScreen}
       tasks={groups[zone].tasks}
       renderTask={renderTask}
       refreshControl={refreshControl}

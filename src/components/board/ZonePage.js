@@ -1,6 +1,7 @@
 import { memo, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
+import { shallow } from "zustand/shallow";
 import { ZONE_LABELS, Zone } from "../../domain/zones";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useTheme } from "../../hooks/useTheme";
@@ -85,6 +86,18 @@ function ZoneHeading({ zone }) {
   );
 }
 
+/** Regrouping makes a new array for every zone, so equal elements count as the same list. */
+function arePropsEqual(
+  { tasks: previousTasks, ...previousProps },
+  { tasks, ...props },
+) {
+  return (
+    shallow(previousProps, props) &&
+    tasks.length === previousTasks.length &&
+    tasks.every((task, index) => task === previousTasks[index])
+  );
+}
+
 /** The list of one zone's `tasks`, drawn by the stable function `renderTask`. */
 export const ZonePage = memo(function ZonePage({
   zone,
@@ -92,6 +105,7 @@ export const ZonePage = memo(function ZonePage({
   renderTask,
   emptyText = EMPTY_ZONE_TEXTS[zone],
   isDoneInitiallyExpanded = false,
+  isOffScreen = false,
   ...listProps
 }) {
   const styles = useStyles();
@@ -126,9 +140,10 @@ export const ZonePage = memo(function ZonePage({
       data={rows}
       renderItem={renderItem}
       itemLayoutAnimation={ROW_TRANSITION}
-      initialNumToRender={7}
-      maxToRenderPerBatch={5}
-      windowSize={5}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      // An off-screen page renders only what a swipe would reveal.
+      windowSize={isOffScreen ? 1 : 5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<ZoneHeading zone={zone} />}
       ListEmptyComponent={<EmptyState icon={icon} zone={zone} {...emptyText} />}
@@ -145,4 +160,4 @@ export const ZonePage = memo(function ZonePage({
       {...listProps}
     />
   );
-});
+}, arePropsEqual);

@@ -27,8 +27,8 @@ function SwipeablePages({ selectedZone, onSelect, renderPage }) {
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const swipedZoneRef = useRef(null);
-  // The selected page renders first, and the other three in a background render.
-  const areAllPagesMounted = useDeferredValue(true, false);
+  // A background render follows each change of selection; the first one mounts the other pages.
+  const settledZone = useDeferredValue(selectedZone, null);
 
   const scrollToSelectedZone = useCallback(() => {
     scrollViewRef.current?.scrollTo({
@@ -67,14 +67,15 @@ function SwipeablePages({ selectedZone, onSelect, renderPage }) {
           aria-label={ZONE_LABELS[zone].name}
           style={[styles.page, { width }]}
         >
-          {(areAllPagesMounted || zone === selectedZone) && renderPage(zone)}
+          {(settledZone !== null || zone === selectedZone) &&
+            renderPage(zone, zone !== settledZone)}
         </View>
       ))}
     </ScrollView>
   );
 }
 
-/** Shows `renderPage(zone)` for the four zones: swipeable on a phone, as a matrix on a tablet. */
+/** Shows `renderPage(zone, isOffScreen)` for the four zones: swipeable on a phone, as a matrix on a tablet. */
 export function ZonePager(props) {
   return useLayout().isTablet ? (
     <ZoneMatrix {...props} />
