@@ -16,7 +16,7 @@ import { CoverageCard } from "../components/filter/CoverageCard";
 import { EmptyFilter } from "../components/filter/EmptyFilter";
 import { WrapUpInvitation } from "../components/wrapUp/WrapUpInvitation";
 import { groupTasksByZone } from "../domain/board";
-import { mapZones } from "../domain/zones";
+import { Zone, mapZones } from "../domain/zones";
 import { useApp, useAppStore } from "../hooks/useApp";
 import { useSyncRefreshControl } from "../hooks/useSyncRefreshControl";
 import { useFilteredBoardTasks } from "../hooks/useTasks";
@@ -59,6 +59,7 @@ export function BoardScreen({ navigation }) {
       isOffScreen={isOffScreen}
       tasks={groups[zone].tasks}
       renderTask={renderTask}
+      HeaderNotice={zone === Zone.STRATEGIC ? UnsortedNotice : undefined}
       refreshControl={refreshControl}
     />
   );
@@ -75,12 +76,8 @@ export function BoardScreen({ navigation }) {
         />
         {!isEmpty && <BoardToolbar />}
         <OfflineBanner />
-        <WrapUpInvitation />
-        {isFiltered ? (
-          <CoverageCard tasks={tasks} />
-        ) : (
-          <UnsortedNotice tasks={tasks} />
-        )}
+
+        {isFiltered ? <CoverageCard tasks={tasks} /> : <WrapUpInvitation />}
       </View>
       {isEmpty ? (
         <EmptyBoard refreshControl={refreshControl} />

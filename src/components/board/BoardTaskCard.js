@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, startTransition, useOptimistic } from "react";
 import { useApp, useAppStore } from "../../hooks/useApp";
 import { useTagsById } from "../../hooks/useTags";
 import { setTaskDone } from "../../store/taskActions";
@@ -17,6 +17,16 @@ export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
     state.addedTaskIds.has(task.id),
   );
 
+  // The circle responds before the commit, and goes back by itself if the write fails.
+  const [isDone, showIsDone] = useOptimistic(task.isDone);
+
+  function handleToggle() {
+    startTransition(async () => {
+      showIsDone(!isDone);
+      await setTaskDone(app, task.id, !isDone);
+    });
+  }
+
   function handleLongPress() {
     app.services.haptics.playSelection();
     onOpenMenu(task.id);
@@ -24,14 +34,14 @@ export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
 
   return (
     <TaskCard
-      task={task}
+      task={{ ...task, isDone }}
       tagsById={tagsById}
       leadingChips={[
         isNew && !task.isDone && (
           <Chip key="new" label="New" tone="highlight" />
         ),
       ]}
-      onToggle={() => setTaskDone(app, task.id, !task.isDone)}
+      onToggle={handleToggle}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
       onLongPress={handleLongPress}
     >

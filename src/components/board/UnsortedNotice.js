@@ -1,11 +1,12 @@
 import { formatCount } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
+import { useBoardTasks } from "../../hooks/useTasks";
 import { sortUnsortedTasks } from "../../store/unsortedActions";
 import { Notice } from "../common/Notice";
 
-export function UnsortedNotice({ tasks }) {
+export function UnsortedNotice() {
   const app = useApp();
-  const unsortedCount = tasks.filter(
+  const unsortedCount = useBoardTasks().filter(
     (task) => task.unsorted && !task.isDone,
   ).length;
   if (unsortedCount === 0) return null;

@@ -73,9 +73,8 @@ function DoneToggle({ doneCount, isExpanded, onChange }) {
 }
 
 function ZoneHeading({ zone }) {
-  const styles = useStyles();
   return (
-    <View style={styles.heading}>
+    <View>
       <Text role="heading" variant="heading">
         {ZONE_LABELS[zone].name}
       </Text>
@@ -106,6 +105,7 @@ export const ZonePage = memo(function ZonePage({
   emptyText = EMPTY_ZONE_TEXTS[zone],
   isDoneInitiallyExpanded = false,
   isOffScreen = false,
+  HeaderNotice,
   ...listProps
 }) {
   const styles = useStyles();
@@ -145,7 +145,12 @@ export const ZonePage = memo(function ZonePage({
       // An off-screen page renders only what a swipe would reveal.
       windowSize={isOffScreen ? 1 : 5}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<ZoneHeading zone={zone} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ZoneHeading zone={zone} />
+          {HeaderNotice && <HeaderNotice />}
+        </View>
+      }
       ListEmptyComponent={<EmptyState icon={icon} zone={zone} {...emptyText} />}
       ListFooterComponent={
         isAllDone ? (

@@ -7,7 +7,11 @@ export const useStyles = createThemedStyles(() => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  heading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   doneToggle: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

@@ -45,6 +45,7 @@ const ZoneTile = memo(function ZoneTile({
         <Text
           variant="heading"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ color }}
         >

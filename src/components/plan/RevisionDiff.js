@@ -36,7 +36,7 @@ function DiffRow({ row }) {
   const { label, icon, tone } = STATUS_MARKS[status];
   const isMuted = status === "done" || status === "removed";
   return (
-    <View accessible focusable testID="diff-row" style={styles.row}>
+    <View accessible testID="diff-row" style={styles.row}>
       <IconBadge icon={icon} tone={tone} size={32} />
       <View style={styles.texts}>
         <Text
