@@ -1,4 +1,5 @@
 import {
+  getHeading,
   getTaskCard,
   loadSampleAccount,
   openApp,
@@ -15,7 +16,6 @@ import {
   selectRange,
 } from "./support/weeks";
 
-const getHeading = (page, name) => page.getByRole("heading", { name });
 const getChartPart = (page, name) => page.getByRole("img", { name });
 
 test("a fresh start has an empty Log", async ({ page }) => {

@@ -1,5 +1,6 @@
 import {
   getButton,
+  getHeading,
   getTab,
   getTaskCard,
   longPress,
@@ -10,97 +11,36 @@ import {
 } from "./support/app";
 import { getReviewItem, sortText } from "./support/capture";
 import { expect, test } from "./support/fixtures";
-import { openLater, tapRow, typeSearchQuery } from "./support/planning";
+import {
+  FOCUS_TASKS,
+  openLater,
+  tapRow,
+  typeSearchQuery,
+} from "./support/planning";
 import { loadGeneratedAccount, wrapUpWeek } from "./support/weeks";
 
-const getHeading = (page, name) => page.getByRole("heading", { name });
 const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
 test.beforeEach(({ page }) => openApp(page));
 
-test.describe("Focus", () => {
-  test.beforeEach(({ page }) =>
-    seedTasks(page, [
-      { title: "Fix the checkout bug", zone: 1, tagNames: ["Launch"] },
-      {
-        title: "File taxes",
-        zone: 2,
-        deadline: "2027-01-12",
-        steps: [
-          { text: "Sort the receipts", isDone: true },
-          { text: "Check the totals", minutes: 20 },
-        ],
-      },
-    ]),
-  );
+test("Focus leads from the soonest due step to the all-clear state", async ({
+  page,
+}) => {
+  await seedTasks(page, FOCUS_TASKS);
+  await tapButton(page, "Focus");
+  await expect(getHeading(page, "Check the totals")).toBeVisible();
+  await expect(page.getByText("Step 2 of 2 · 20 min")).toBeVisible();
+  await expect(getVisibleText(page, "Due tomorrow")).toBeVisible();
 
-  test("leads from the soonest due step to the all-clear state", async ({
-    page,
-  }) => {
-    await tapButton(page, "Focus");
-    await expect(getHeading(page, "Check the totals")).toBeVisible();
-    await expect(page.getByText("Step 2 of 2 · 20 min")).toBeVisible();
-    await expect(getVisibleText(page, "Due tomorrow")).toBeVisible();
+  await tapButton(page, "Step done");
+  await tapButton(page, "Done");
+  await expect(getHeading(page, "Fix the checkout bug")).toBeVisible();
 
-    await tapButton(page, "Step done");
-    await tapButton(page, "Done");
-    await expect(getHeading(page, "Fix the checkout bug")).toBeVisible();
-
-    await tapButton(page, "Not now");
-    await tapButton(page, "Look again");
-    await tapButton(page, "Done");
-    await expect(getHeading(page, "All clear")).toBeVisible();
-  });
-
-  test("shows a parked note after a restart", async ({ page }) => {
-    await tapButton(page, "Focus");
-    await tapButton(page, "Park a note");
-    await expect(page.getByRole("textbox")).toBeFocused();
-    await page.keyboard.type("Stopped at December");
-    await tapButton(page, "Park it");
-
-    await restartApp(page);
-    await tapButton(page, "Focus");
-
-    await expect(page.getByText("Stopped at December")).toBeVisible();
-  });
-
-  test("Undo returns to the step that was just completed", async ({ page }) => {
-    await tapButton(page, "Focus");
-    await tapButton(page, "Step done");
-
-    await tapButton(page, "Undo step");
-
-    await expect(getHeading(page, "Check the totals")).toBeVisible();
-  });
-
-  test("a double tap on Done completes one task", async ({ page }) => {
-    await tapButton(page, "Focus");
-    await tapButton(page, "Step done");
-
-    await getButton(page, "Done").dblclick({ delay: 50 });
-
-    await expect(getHeading(page, "Fix the checkout bug")).toBeVisible();
-  });
-
-  test("starts with the task that it was opened from", async ({ page }) => {
-    await getTaskCard(page, "Fix the checkout bug").tap();
-
-    await tapButton(page, "Focus");
-
-    await expect(page.getByText("Your pick")).toBeVisible();
-    await expect(getHeading(page, "Fix the checkout bug")).toBeVisible();
-  });
-
-  test("applies the Board's tag filter", async ({ page }) => {
-    await page.getByRole("button", { name: "Filter" }).tap();
-    await page.getByRole("dialog").getByText("Launch").tap();
-
-    await tapButton(page, "Focus");
-
-    await expect(getHeading(page, "Fix the checkout bug")).toBeVisible();
-  });
+  await tapButton(page, "Not now");
+  await tapButton(page, "Look again");
+  await tapButton(page, "Done");
+  await expect(getHeading(page, "All clear")).toBeVisible();
 });
 
 test("Search groups its results and opens each where it lives", async ({

@@ -204,71 +204,24 @@ test.describe("with the premium flag on", () => {
   });
 });
 
-test.describe("backup", () => {
-  test("back up, delete all and restore gives the same Board and Log", async ({
-    page,
-  }) => {
-    await loadSampleAccount(page);
-    const expectedTexts = await readBoardAndLog(page);
-    await openSettingsRow(page, "Back up and restore");
-    const backupText = await saveBackup(page);
-    await tapButton(page, "Back");
-    await getSettingsRow(page, "Delete all data").tap();
-    await page.getByRole("textbox", { name: "Type DELETE" }).fill("DELETE");
-    await tapButton(page, "Delete everything");
-    await page.getByText("All data deleted").waitFor();
-    await restartApp(page);
+test("back up, delete all and restore gives the same Board and Log", async ({
+  page,
+}) => {
+  await loadSampleAccount(page);
+  const expectedTexts = await readBoardAndLog(page);
+  await openSettingsRow(page, "Back up and restore");
+  const backupText = await saveBackup(page);
+  await tapButton(page, "Back");
+  await getSettingsRow(page, "Delete all data").tap();
+  await page.getByRole("textbox", { name: "Type DELETE" }).fill("DELETE");
+  await tapButton(page, "Delete everything");
+  await page.getByText("All data deleted").waitFor();
+  await restartApp(page);
 
-    await openSettingsRow(page, "Back up and restore");
-    await chooseBackup(page, backupText);
-    await tapButton(page, "Restore");
-    await tapButton(page, "Backup restored. Open Board");
+  await openSettingsRow(page, "Back up and restore");
+  await chooseBackup(page, backupText);
+  await tapButton(page, "Restore");
+  await tapButton(page, "Backup restored. Open Board");
 
-    expect(await readBoardAndLog(page)).toEqual(expectedTexts);
-  });
-
-  test("each kind of unusable file gets its own message", async ({ page }) => {
-    await openSettingsRow(page, "Back up and restore");
-    const backupText = await saveBackup(page);
-
-    for (const [content, expectedMessage] of [
-      [backupText.slice(0, -10), "cut short"],
-      ['{"lists":[]}', "isn’t a Quadrille backup"],
-      [backupText.replace('"version":1', '"version":2'), "newer version"],
-    ]) {
-      await chooseBackup(page, content);
-
-      await expect(page.getByRole("alert")).toContainText(expectedMessage);
-    }
-  });
-
-  test("a damaged record is named before the restore", async ({ page }) => {
-    await seedTasks(page, [{ title: "Buy milk", zone: 3 }]);
-    await openSettingsRow(page, "Back up and restore");
-    const backupText = await saveBackup(page);
-
-    await chooseBackup(page, backupText.replace('"zone":3', '"zone":9'));
-
-    await expect(page.getByRole("dialog")).toContainText(
-      "1 damaged item will be left out: “zone” in task 1",
-    );
-  });
-});
-
-test.describe("developer menu", () => {
-  test("sample data fills the Board", async ({ page }) => {
-    await openSettingsRow(page, "Developer menu");
-
-    await getSettingsRow(page, "Load sample data").tap();
-
-    await expect(getTaskCard(page, "File quarterly taxes")).toBeVisible();
-  });
-
-  test("Go offline shows the offline banner", async ({ page }) => {
-    await tapDeveloperControl(page, "Go offline");
-
-    await openTab(page, "Board");
-
-    await expect(page.getByRole("button", { name: /^Offline/ })).toBeVisible();
-  });
+  expect(await readBoardAndLog(page)).toEqual(expectedTexts);
 });

@@ -1,5 +1,6 @@
 import {
   getButton,
+  getHeading,
   getTab,
   getTaskCard,
   loadSampleAccount,
@@ -12,10 +13,9 @@ import {
 import { expect, test } from "./support/fixtures";
 import { confirmWrapUp, getWeekCards, wrapUpWeek } from "./support/weeks";
 
-const getHeading = (page, name) => page.getByRole("heading", { name });
 const findButton = (page, name) => page.getByRole("button", { name });
 
-test("acceptance check 8: Wrap-Up states 3, 2 and 1, then logs the week and flags one task", async ({
+test("Wrap-Up states 3, 2 and 1, then logs the week and flags one task", async ({
   page,
 }) => {
   await openApp(page, { time: "2027-01-01T09:00:00Z" });
@@ -51,7 +51,7 @@ test("acceptance check 8: Wrap-Up states 3, 2 and 1, then logs the week and flag
   await expect(findButton(page, "11 – 17 January, 3 done")).toBeVisible();
 });
 
-test("acceptance check 9: a retired tag keeps its chip and color in a closed week", async ({
+test("a retired tag keeps its chip and color in a closed week", async ({
   page,
 }) => {
   await openApp(page);

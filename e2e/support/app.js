@@ -2,6 +2,8 @@ import { API_URL } from "./addresses";
 
 export const DEFAULT_TIME = "2027-01-11T09:00:00Z"; // A Monday.
 
+export const LONG_PRESS_MS = 800;
+
 async function waitUntilStarted(page) {
   await page.waitForFunction(() => globalThis.quadrille !== undefined, null, {
     timeout: 60_000,
@@ -41,6 +43,10 @@ export function tapButton(scope, name) {
   return getButton(scope, name).tap();
 }
 
+export function getHeading(scope, name) {
+  return scope.getByRole("heading", { name });
+}
+
 /** Returns a bottom tab ("Log") or a zone tile ("Critical"). */
 export function getTab(page, name) {
   return page.getByRole("tab", { name: new RegExp(`^${name}`) });
@@ -56,5 +62,5 @@ export function getTaskCard(scope, title) {
 }
 
 export function longPress(locator) {
-  return locator.click({ delay: 800 });
+  return locator.click({ delay: LONG_PRESS_MS });
 }

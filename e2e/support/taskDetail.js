@@ -1,7 +1,5 @@
 import { ZONE_LABELS } from "../../src/domain/zones";
-import { getTaskCard, openApp, openTab, seedTasks } from "./app";
-
-const LONG_PRESS_MS = 800;
+import { LONG_PRESS_MS, getTaskCard, openApp, openTab, seedTasks } from "./app";
 
 /** Starts the app with `task` and shows its zone. Returns the task's id. */
 export async function openBoardWithTask(page, task, options) {
