@@ -92,6 +92,13 @@ test("a page that was added has only duplicates when it is reviewed again", asyn
       "买牛奶",
     ),
     fc.constantFrom("", " tomorrow", " by the 20th", " every Friday"),
+    fc.constantFrom(
+      "",
+      "",
+      "\n  find number",
+      "\n  [x] find number",
+      "\n  print it",
+    ),
   );
   const pageText = fc
     .array(line, { minLength: 1, maxLength: 6 })

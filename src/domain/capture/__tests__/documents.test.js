@@ -32,6 +32,20 @@ describe("a syllabus", () => {
     expect(getItems(syllabus, { tasks })[1].action).toBe("add");
   });
 
+  test.each([
+    ["2027-03-03", "skip"],
+    ["2027-01-05", "add"],
+  ])(
+    "whose exam is archived with deadline %s has action %j",
+    (deadline, action) => {
+      const tasks = [
+        { title: "Midterm exam", deadline, isDone: true, isArchived: true },
+      ];
+
+      expect(getItems(syllabus, { tasks })[1].action).toBe(action);
+    },
+  );
+
   test("dates a line by its own date before that of its week", () => {
     expect(getItems("Week 5 (Feb 8): Midterm exam, Wed Feb 10")).toMatchObject([
       { deadline: "2027-02-10" },

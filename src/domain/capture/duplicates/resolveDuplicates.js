@@ -39,7 +39,10 @@ function createIndex({ kind }) {
 function indexTasks(context) {
   const index = createIndex(context);
   for (const task of context.tasks) {
-    if (context.kind !== "photo" && (task.isArchived || task.deletedAt))
+    if (
+      context.kind !== "photo" &&
+      (task.deletedAt || (task.isArchived && !task.deadline))
+    )
       continue;
     index.add(task.fingerprint, task);
     for (const wording of getSourceWordings(task)) {
@@ -70,12 +73,22 @@ function mergeRepeatedLines(drafts, context) {
   return similarLinesByDraft;
 }
 
+/** Text matches an archived task only by title and deadline, as when a syllabus is pasted again. */
+function isNewUseOfTitle(draft, { value: task, similarity }, { kind }) {
+  if (kind === "photo" || !task.isArchived) return false;
+  return similarity !== Similarity.SAME || draft.deadline !== task.deadline;
+}
+
 function findTaskMatches(drafts, tagIndex, context) {
   const index = indexTasks(context);
   const findMatches = (draft) =>
     index
       .findMatches(draft.fingerprint)
-      .filter((match) => !isInOtherProject(draft, match, tagIndex));
+      .filter(
+        (match) =>
+          !isInOtherProject(draft, match, tagIndex) &&
+          !isNewUseOfTitle(draft, match, context),
+      );
   return new Map(drafts.map((draft) => [draft, findMatches(draft)]));
 }
 

@@ -61,7 +61,7 @@ function hasNewOpenDetails(draft, task) {
 export function needsConfirmation(draft, task, context) {
   const state = getTaskState(task);
   if (draft.isDone || state === "open") return false;
-  if (context.kind !== "photo") return true;
+  if (context.kind !== "photo" && state === "done") return true;
   const hasOtherDeadline =
     Boolean(task.sourceDeadlineText) && hasNewSchedule(draft, task, context);
   return (
