@@ -67,7 +67,7 @@ function keepNewerRecord(localRow, pulled) {
 
 function mergePulledTombstone(localRow, tombstone) {
   const isRestored =
-    localRow.syncedCopy?.deletedAt && !localRow.record.deletedAt;
+    localRow.syncedCopy.deletedAt && !localRow.record.deletedAt;
   // "Delete now" advances updatedAt to purgedAt; the 7-day purge does not.
   const isAutomaticPurge = tombstone.purgedAt > tombstone.updatedAt;
   return (isRestored && isAutomaticPurge) || isRevertedOccurrence(tombstone)
@@ -76,9 +76,15 @@ function mergePulledTombstone(localRow, tombstone) {
 }
 
 function mergeLocalTombstone(localRow, pulled) {
-  const isWrittenElsewhere =
-    pulled.updatedAt !== localRow.syncedCopy?.updatedAt;
+  const isWrittenElsewhere = pulled.updatedAt !== localRow.syncedCopy.updatedAt;
   return isRevertedOccurrence(localRow.record) && isWrittenElsewhere
+    ? acceptPulledRecord(pulled)
+    : keepNewerRecord(localRow, pulled);
+}
+
+/** Without a synced copy, a local record may be a stale one from a backup rather than a change. */
+function mergeWholeRecords(localRow, pulled) {
+  return isUneditedOccurrence(localRow.record) && !pulled.purgedAt
     ? acceptPulledRecord(pulled)
     : keepNewerRecord(localRow, pulled);
 }
@@ -86,10 +92,9 @@ function mergeLocalTombstone(localRow, pulled) {
 /** Returns the row to store when the record `pulled` meets `localRow`, which may be undefined. */
 export function mergeRow(localRow, pulled) {
   if (!localRow?.isDirty) return acceptPulledRecord(pulled);
+  if (!localRow.syncedCopy) return mergeWholeRecords(localRow, pulled);
   if (localRow.record.purgedAt) return mergeLocalTombstone(localRow, pulled);
   if (pulled.purgedAt) return mergePulledTombstone(localRow, pulled);
-  if (localRow.syncedCopy && !localRow.syncedCopy.purgedAt)
-    return mergeFields(localRow, pulled);
-  if (isUneditedOccurrence(localRow.record)) return acceptPulledRecord(pulled);
-  return keepNewerRecord(localRow, pulled);
+  if (localRow.syncedCopy.purgedAt) return mergeWholeRecords(localRow, pulled);
+  return mergeFields(localRow, pulled);
 }

@@ -2,7 +2,7 @@ import { fetchPage } from "../api/sync";
 import { setValue } from "../db/keyValues";
 import { getRowsById, storeRows } from "../db/records";
 import { CURSOR_KEY, getCursor, getIdsWithUnpurgedTask } from "../db/sync";
-import { RECORD_KINDS } from "../domain/records";
+import { CHILD_KINDS, RECORD_KINDS } from "../domain/records";
 import { mergeRow, overridePulledRecord } from "./mergeRow";
 import { mergeDuplicateTags } from "./mergeTags";
 
@@ -13,7 +13,7 @@ const getIds = (records) => records.map((record) => record.id);
  * Restore or an edit has kept. A task's tombstone always has a lower revision than its children's.
  */
 async function findRetainedChildIds(transaction, kind, records) {
-  if (kind !== "step" && kind !== "taskTag") return new Set();
+  if (!CHILD_KINDS.includes(kind)) return new Set();
   const tombstones = records.filter(
     (record) => record.purgedAt && !record.deletedAt,
   );

@@ -7,6 +7,7 @@ import { seedTasks } from "../../../dev/testing/seedTasks";
 import {
   getTaskTitles,
   setUpSyncServer,
+  syncDevices,
 } from "../../../dev/testing/syncDevices";
 import { getNextOccurrenceId } from "../../domain/recurrence/occurrence";
 import { deleteTask, purgeTasks } from "../binActions";
@@ -15,13 +16,13 @@ import { setTaskDone } from "../taskActions";
 const { createDevices } = setUpSyncServer();
 
 let phone;
-
+let newPhone;
 let taskId;
 let backupText;
 
 // The backup holds the done task and its next occurrence.
 beforeEach(async () => {
-  [phone] = await createDevices(1);
+  [phone, newPhone] = await createDevices(2);
   [taskId] = await seedTasks(phone, [
     {
       title: "Water plants",
@@ -53,4 +54,13 @@ test("a task reopened since does not regain its next occurrence", async () => {
   await restoreBackupText(phone, backupText);
 
   expect(getTaskTitles(phone)).toEqual(["Water plants"]);
+});
+
+test("a task reopened in the cloud does not regain its next occurrence", async () => {
+  await setTaskDone(phone, taskId, false);
+
+  await restoreBackupText(newPhone, backupText);
+  await syncDevices(phone, newPhone);
+
+  expect(getTaskTitles(newPhone)).toEqual(["Water plants"]);
 });

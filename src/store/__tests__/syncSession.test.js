@@ -60,6 +60,15 @@ test.each(["enterForeground", "enterBackground"])(
   },
 );
 
+test("syncs on entering the foreground", async () => {
+  const device = await createOnlineDevice();
+  await syncDevices(sender);
+
+  device.services.lifecycle.enterForeground();
+
+  expect(await waitForTaskTitles(device)).toEqual(["File taxes"]);
+});
+
 test("syncs on reconnect", async () => {
   const device = await createDevice(email);
   await syncDevices(sender);

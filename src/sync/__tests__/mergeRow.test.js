@@ -145,7 +145,9 @@ describe("an occurrence of a repeating task", () => {
   test("survives a later Undo on another device", () => {
     const local = createOccurrence(20);
 
-    expect(mergeRow(createDirtyRow(local), undoTombstone).record).toEqual({
+    expect(
+      mergeRow(createDirtyRow(local, local), undoTombstone).record,
+    ).toEqual({
       ...local,
       updatedAt: 31,
     });
@@ -154,10 +156,22 @@ describe("an occurrence of a repeating task", () => {
   test("from another device survives a later Undo on this one", () => {
     const pulled = createOccurrence(20);
 
-    expect(mergeRow(createDirtyRow(undoTombstone), pulled)).toEqual(
-      createCleanRow(pulled),
-    );
+    expect(
+      mergeRow(createDirtyRow(undoTombstone, createOccurrence(25)), pulled),
+    ).toEqual(createCleanRow(pulled));
   });
+
+  test.each([
+    ["local", createOccurrence(20), undoTombstone],
+    ["pulled", undoTombstone, createOccurrence(20)],
+  ])(
+    "that is %s and older stays undone without a synced copy",
+    (_, local, pulled) => {
+      expect(mergeRow(createDirtyRow(local), pulled).record).toEqual(
+        undoTombstone,
+      );
+    },
+  );
 
   test("stays undone when this device pulls its own push", () => {
     const pushed = createOccurrence(20);
