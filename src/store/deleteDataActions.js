@@ -1,8 +1,10 @@
 import { deleteAccount } from "../api/auth";
 import { clearDatabase } from "../db/clearDatabase";
 import { signOut } from "./accountActions";
+import { abortSortJob } from "./captureStore";
 import { loadStores } from "./loadStores";
 import { clearTextDrafts } from "./textDraftStore";
+import { hideToast } from "./toastStore";
 
 /** Deletes the account on the server and signs out. Rejects unless the server confirms it. */
 export async function deleteCloudData(app) {
@@ -22,6 +24,12 @@ export async function deleteCloudData(app) {
 export async function deleteAllData(app) {
   const { database, services, stores } = app;
   if (stores.sync.getState().token) await deleteCloudData(app);
+
+  // A running scan would go on uploading, and a visible Undo would write a partial record.
+  stores.capture
+    .getState()
+    .captures.forEach((capture) => abortSortJob(app, capture.id));
+  hideToast(app);
 
   await clearDatabase(database);
   await loadStores(app);

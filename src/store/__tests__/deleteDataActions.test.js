@@ -1,6 +1,9 @@
 import { loadSampleAccount } from "../../../dev/sampleAccount";
 import { createEmail } from "../../../dev/testing/apiServer";
-import { createTestApp } from "../../../dev/testing/createTestApp";
+import {
+  createTestApp,
+  getStoredTasks,
+} from "../../../dev/testing/createTestApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import {
   getSyncState,
@@ -9,9 +12,13 @@ import {
   syncDevices,
   throwNetworkError,
 } from "../../../dev/testing/syncDevices";
+import { getToast } from "../../../dev/testing/toasts";
 import { waitForState } from "../../../dev/testing/waitForState";
 import { RECORD_KINDS } from "../../domain/records";
+import { sortCapture } from "../captureQueue";
 import { deleteAllData, deleteCloudData } from "../deleteDataActions";
+import { addDraftPhoto, submitDraft } from "../draftActions";
+import { moveTask } from "../taskActions";
 import { getTextDraft, setTextDraft } from "../textDraftStore";
 
 const { createDevice } = setUpSyncServer();
@@ -118,6 +125,31 @@ describe("deleteAllData", () => {
     await deleteAllData(device);
 
     expect(getTextDraft(device, "note")).toBeUndefined();
+  });
+
+  test("removes a visible Undo", async () => {
+    await moveTask(device, getStoredTasks(device)[0], 1);
+
+    await deleteAllData(device);
+
+    expect(getToast(device)).toBeNull();
+  });
+
+  test("cancels a scan that is being uploaded", async () => {
+    const { httpClient, network } = device.services;
+    let uploadSignal;
+    jest
+      .spyOn(httpClient, "postForm")
+      .mockImplementation((path, body, { signal }) => {
+        uploadSignal = signal;
+        return deleteAllData(device).then(throwNetworkError);
+      });
+    network.setIsOnline(true);
+    await addDraftPhoto(device, "file:page.jpg");
+
+    await sortCapture(device, (await submitDraft(device)).id);
+
+    expect(uploadSignal.aborted).toBe(true);
   });
 
   test("cancels the reminders", async () => {
