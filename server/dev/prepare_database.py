@@ -1,6 +1,9 @@
 """Creates the database if it is missing and applies the migrations. --recreate drops it first."""
 
+import os
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
@@ -37,6 +40,18 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_maintenance_database(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the address of a migrated database on DATABASE_URL's server, and then drop it."""
+    url = make_url(DevSettings().database_url).set(database=f"quadrille_temporary_{os.getpid()}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def main() -> None:

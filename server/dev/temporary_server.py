@@ -1,29 +1,24 @@
 """Runs the API on a free loopback port and a temporary database, for the app's sync tests."""
 
-import os
 import signal
 import socket
 import sys
 
 import uvicorn
-from sqlalchemy import make_url
 
 from app.main import create_app
 from dev.console_mailer import ConsoleMailer
-from dev.prepare_database import drop_database, prepare_database
+from dev.prepare_database import create_temporary_database
 from dev.settings import DevSettings
 
 
 def main() -> None:
-    # The default action of SIGTERM would skip the `finally` block.
+    # The default action of SIGTERM would leave the database behind.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    url = make_url(DevSettings().database_url).set(database=f"quadrille_temporary_{os.getpid()}")
-    settings = DevSettings(
-        database_url=url.render_as_string(hide_password=False),
-        sign_in_requests_per_client_per_hour=100_000,
-    )
-    prepare_database(settings.database_url)
-    try:
+    with create_temporary_database() as database_url:
+        settings = DevSettings(
+            database_url=database_url, sign_in_requests_per_client_per_hour=100_000
+        )
         app = create_app(settings, provider=None, mailer=ConsoleMailer())
         # asyncio sets TCP_NODELAY only on sockets that name their protocol.
         with socket.socket(proto=socket.IPPROTO_TCP) as listener:
@@ -33,8 +28,6 @@ def main() -> None:
             # Node reuses idle connections, and misses their closing while SQLite blocks its thread.
             config = uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600)
             uvicorn.Server(config).run([listener])
-    finally:
-        drop_database(settings.database_url)
 
 
 if __name__ == "__main__":

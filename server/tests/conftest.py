@@ -1,15 +1,13 @@
-import os
 from contextlib import ExitStack
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, make_url
+from sqlalchemy import create_engine
 
 from app.config import Settings
 from app.database import Base, parse_database_url
 from app.main import create_app
-from dev.prepare_database import drop_database, prepare_database
-from dev.settings import DevSettings
+from dev.prepare_database import create_temporary_database
 from tests.helpers import RecordingMailer
 from tests.sync.helpers import SyncClient
 
@@ -27,11 +25,8 @@ class IsolatedSettings(Settings):
 @pytest.fixture(scope="session")
 def database_url():
     """The address of a migrated database that exists only for this test run."""
-    url = make_url(DevSettings().database_url).set(database=f"quadrille_test_{os.getpid()}")
-    test_url = url.render_as_string(hide_password=False)
-    prepare_database(test_url)
-    yield test_url
-    drop_database(test_url)
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
 @pytest.fixture

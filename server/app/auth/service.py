@@ -24,6 +24,7 @@ from app.auth.models import SignInCode
 from app.auth.schemas import CODE_LENGTH, Session
 from app.auth.tokens import create_token
 from app.config import Settings
+from app.digests import compute_digest
 from app.rate_limits.service import enforce_rate_limit
 
 logger = logging.getLogger(__name__)
@@ -33,11 +34,6 @@ REQUEST_WINDOW = timedelta(hours=1)
 FAILURE_WINDOW = timedelta(days=1)
 MAX_ATTEMPTS_PER_CODE = 5
 MAX_FAILURES_PER_DAY = 10
-
-
-def compute_digest(settings: Settings, *parts: str) -> str:
-    secret = settings.jwt_secret.get_secret_value()
-    return hmac.new(secret.encode(), ":".join(parts).encode(), "sha256").hexdigest()
 
 
 def check_failure_count(stored: SignInCode, now: datetime) -> None:

@@ -1,6 +1,5 @@
 """Fixed-window rate limits, stored in PostgreSQL so that all server processes share them."""
 
-import hmac
 import math
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
@@ -12,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.dependencies import SettingsDependency
+from app.digests import compute_digest
 from app.errors import ApiError
 from app.rate_limits.models import RateLimitWindow
 
@@ -24,9 +24,7 @@ class RateLimitedError(ApiError):
 async def get_client_key(request: Request, settings: SettingsDependency) -> str:
     """Return an HMAC of the client address that changes daily, so no address is stored."""
     address = request.client.host if request.client else ""
-    message = f"client:{datetime.now(UTC).date()}:{address}"
-    secret = settings.jwt_secret.get_secret_value()
-    return hmac.new(secret.encode(), message.encode(), "sha256").hexdigest()
+    return compute_digest(settings, "client", datetime.now(UTC).date().isoformat(), address)
 
 
 ClientKeyDependency = Annotated[str, Depends(get_client_key)]

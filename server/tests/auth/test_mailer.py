@@ -1,6 +1,5 @@
 import email
 import email.policy
-import socket
 import ssl
 from contextlib import ExitStack
 from datetime import timedelta
@@ -13,6 +12,7 @@ from aiosmtpd.smtp import AuthResult
 
 from app.auth.mailer import create_mailer, create_sign_in_message
 from dev.console_mailer import ConsoleMailer
+from dev.processes import find_free_port
 
 HOST = "127.0.0.1"
 
@@ -28,11 +28,6 @@ class Inbox:
 
 def check_credentials(server, session, envelope, mechanism, credentials):
     return AuthResult(success=credentials == (b"user", b"password"), handled=False)
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
 
 
 def create_tls_context(authority, host=HOST):
