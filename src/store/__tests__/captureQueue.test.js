@@ -70,15 +70,24 @@ test("the request holds the text and the tag names, and no task", async () => {
   });
 });
 
-test.each([false, true])(
-  "with alwaysSortOnDevice the typed text is sorted but not sent (hasPhoto=%s)",
-  async (hasPhoto) => {
-    await updatePreferences(app, { alwaysSortOnDevice: true });
+describe.each([false, true])(
+  "with alwaysSortOnDevice and hasPhoto=%s",
+  (hasPhoto) => {
+    beforeEach(() => updatePreferences(app, { alwaysSortOnDevice: true }));
 
-    const { review } = await sortDraft("buy milk", { hasPhoto });
+    test("the typed text is sorted", async () => {
+      const { review } = await sortDraft("buy milk", { hasPhoto });
 
-    expect(review.classification.tasks).toMatchObject([{ title: "buy milk" }]);
-    expect(JSON.stringify(sortRequest.mock.calls)).not.toContain("buy milk");
+      expect(review.classification.tasks).toMatchObject([
+        { title: "buy milk" },
+      ]);
+    });
+
+    test("the typed text is not sent", async () => {
+      await sortDraft("buy milk", { hasPhoto });
+
+      expect(JSON.stringify(sortRequest.mock.calls)).not.toContain("buy milk");
+    });
   },
 );
 
