@@ -1,35 +1,48 @@
-import * as z from "zod";
+import * as v from "valibot";
 import { MAX_CAPTURE_LENGTH } from "../limits";
 import { RECORD_KINDS } from "../records";
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from "./format";
-import { RECORD_SCHEMAS, id, instant, storableText } from "./recordSchemas";
+import {
+  RECORD_SCHEMAS,
+  createIntegerSchema,
+  createTextSchema,
+  id,
+  instant,
+} from "./recordSchemas";
 
 // A few invalid records must not cost the user their only backup. Many mean that the file is unusable.
 const MAX_INVALID_RECORD_COUNT = 100;
 
-const backupSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.literal(BACKUP_VERSION),
+const backupSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.literal(BACKUP_VERSION),
   exportedAt: instant,
-  preferences: z
-    .object({
-      appearance: z.enum(["system", "light", "dark"]),
-      weekStartsOn: z.int().min(0).max(6).nullable(),
-      alwaysSortOnDevice: z.boolean(),
-      remindersEnabled: z.boolean(),
-    })
-    .partial(),
-  draftText: z.string(),
-  captures: z.array(
-    z.object({
+  preferences: v.partial(
+    v.object({
+      appearance: v.picklist(["system", "light", "dark"]),
+      weekStartsOn: v.nullable(createIntegerSchema(0, 6)),
+      alwaysSortOnDevice: v.boolean(),
+      remindersEnabled: v.boolean(),
+    }),
+  ),
+  draftText: v.string(),
+  captures: v.array(
+    v.object({
       id,
-      kind: z.enum(["text", "voice"]),
-      rawText: storableText.min(1).max(MAX_CAPTURE_LENGTH),
+      kind: v.picklist(["text", "voice"]),
+      rawText: createTextSchema(1, MAX_CAPTURE_LENGTH),
       createdAt: instant,
     }),
   ),
-  records: z.record(z.enum(RECORD_KINDS), z.array(z.unknown())),
+  records: v.object(v.entriesFromList(RECORD_KINDS, v.array(v.unknown()))),
 });
+
+/** Returns `{ output }`, or `{ invalidPath }` with the keys that lead to the first invalid value. */
+function parseValue(schema, value) {
+  const { output, issues } = v.safeParse(schema, value, { abortEarly: true });
+  if (!issues) return { output };
+  return { invalidPath: issues[0].path?.map(({ key }) => key) ?? [] };
+}
 
 function parseJson(text) {
   // trim() also removes a byte order mark.
@@ -52,9 +65,9 @@ function parseRecords(fileRecords) {
       // A tombstone is dropped, because a restore must not erase anything.
       if (record?.purgedAt) continue;
 
-      const { data, error } = RECORD_SCHEMAS[kind].safeParse(record);
-      if (error) invalidPaths.push([kind, index, ...error.issues[0].path]);
-      else records[kind].push(data);
+      const { output, invalidPath } = parseValue(RECORD_SCHEMAS[kind], record);
+      if (invalidPath) invalidPaths.push([kind, index, ...invalidPath]);
+      else records[kind].push(output);
 
       if (invalidPaths.length > MAX_INVALID_RECORD_COUNT)
         throw new BackupError("invalid_value", invalidPaths[0]);
@@ -72,7 +85,7 @@ export function parseBackup(text) {
   if (file?.format !== BACKUP_FORMAT) throw new BackupError("foreign");
   if (file.version > BACKUP_VERSION) throw new BackupError("newer_version");
 
-  const { data, error } = backupSchema.safeParse(file);
-  if (error) throw new BackupError("invalid_value", error.issues[0].path);
-  return { ...data, ...parseRecords(data.records) };
+  const { output, invalidPath } = parseValue(backupSchema, file);
+  if (invalidPath) throw new BackupError("invalid_value", invalidPath);
+  return { ...output, ...parseRecords(output.records) };
 }

@@ -1,4 +1,6 @@
-import * as z from "zod";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+import * as v from "valibot";
 import {
   MAX_DELEGATE_LENGTH,
   MAX_NOTE_LENGTH,
@@ -20,112 +22,138 @@ const MAX_INSTANT = Date.UTC(9000, 0);
 const MAX_WEEK_DATE = "9000-01-01";
 const MAX_COUNT = 2 ** 30;
 
-export const id = z.guid();
-// 0 would be unset to the JavaScript code but set to SQL.
-export const instant = z.int().min(1).max(MAX_INSTANT);
-export const storableText = z
-  .string()
-  .refine((text) => text === removeUnstorableCharacters(text));
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-const hasPositiveYear = (value) => !value.startsWith("0000");
-const date = z.iso.date().refine(hasPositiveYear);
-const dateTime = z
-  .templateLiteral([z.iso.date(), "T", z.iso.time({ precision: -1 })])
-  .refine(hasPositiveYear);
-const weekDate = date.refine((value) => value < MAX_WEEK_DATE);
-const derivedText = storableText.max(MAX_DERIVED_TEXT_LENGTH);
-const recurrenceRule = z
-  .string()
-  .regex(/^(daily|weekdays|weekly:[0-6]|monthly:([1-9]|[12]\d|3[01]))$/);
+export function createIntegerSchema(min, max) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+/** `maxLength` counts code points, as the server does. */
+export function createTextSchema(minLength, maxLength) {
+  return v.pipe(
+    v.string(),
+    v.minLength(minLength),
+    v.maxCodePoints(maxLength),
+    v.check((text) => text === removeUnstorableCharacters(text)),
+  );
+}
+
+function createPatternSchema(pattern) {
+  return v.pipe(v.string(), v.regex(pattern));
+}
+
+function isCalendarDate(value) {
+  return !value.startsWith("0000") && isValid(parseISO(value));
+}
+
+export const id = createPatternSchema(UUID_PATTERN);
+// 0 would be unset to the JavaScript code but set to SQL.
+export const instant = createIntegerSchema(1, MAX_INSTANT);
+
+const date = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
+const dateTime = v.pipe(
+  v.string(),
+  v.isoDateTime(),
+  v.includes("T"),
+  v.check(isCalendarDate),
+);
+const weekDate = v.pipe(date, v.ltValue(MAX_WEEK_DATE));
+const derivedText = createTextSchema(0, MAX_DERIVED_TEXT_LENGTH);
+const recurrenceRule = createPatternSchema(
+  /^(daily|weekdays|weekly:[0-6]|monthly:([1-9]|[12]\d|3[01]))$/,
+);
 
 const metadata = {
   id,
   updatedAt: instant,
-  deletedAt: instant.nullable(),
-  purgedAt: z.null(),
+  deletedAt: v.nullable(instant),
+  purgedAt: v.null(),
 };
 
 const taskContent = {
-  title: storableText.min(1).max(MAX_TITLE_LENGTH),
-  zone: z.literal(ZONES),
-  isDone: z.boolean(),
-  doneAt: instant.nullable(),
-  isWin: z.boolean(),
-  deadline: z.union([date, dateTime]).nullable(),
-  note: storableText.max(MAX_NOTE_LENGTH).nullable(),
-  delegatedTo: storableText.max(MAX_DELEGATE_LENGTH).nullable(),
-  unsorted: z.boolean(),
-  recurrenceRule: recurrenceRule.nullable(),
+  title: createTextSchema(1, MAX_TITLE_LENGTH),
+  zone: v.picklist(ZONES),
+  isDone: v.boolean(),
+  doneAt: v.nullable(instant),
+  isWin: v.boolean(),
+  deadline: v.nullable(v.union([date, dateTime])),
+  note: v.nullable(createTextSchema(0, MAX_NOTE_LENGTH)),
+  delegatedTo: v.nullable(createTextSchema(0, MAX_DELEGATE_LENGTH)),
+  unsorted: v.boolean(),
+  recurrenceRule: v.nullable(recurrenceRule),
   createdAt: instant,
 };
 
 const stepContent = {
-  text: storableText.min(1).max(MAX_STEP_LENGTH),
-  minutes: z.int().min(0).max(MAX_STEP_MINUTES).nullable(),
-  isDone: z.boolean(),
+  text: createTextSchema(1, MAX_STEP_LENGTH),
+  minutes: v.nullable(createIntegerSchema(0, MAX_STEP_MINUTES)),
+  isDone: v.boolean(),
 };
 
 const tagContent = {
-  name: storableText.min(1).max(MAX_TAG_NAME_LENGTH),
-  color: z.string().regex(/^#[0-9a-f]{6}$/i),
-  kind: z.enum(["project", "role", "deliverable"]),
+  name: createTextSchema(1, MAX_TAG_NAME_LENGTH),
+  color: createPatternSchema(/^#[0-9a-f]{6}$/i),
+  kind: v.picklist(["project", "role", "deliverable"]),
 };
 
-const snapshot = z.object({
-  version: z.literal(1),
-  tasks: z.array(
-    z.object({
+const snapshot = v.object({
+  version: v.literal(1),
+  tasks: v.array(
+    v.object({
       id,
       ...taskContent,
-      rolloverCount: z.int().min(0).max(MAX_COUNT),
-      tagIds: z.array(id),
-      steps: z.array(z.object({ id, ...stepContent })),
+      rolloverCount: createIntegerSchema(0, MAX_COUNT),
+      tagIds: v.array(id),
+      steps: v.array(v.object({ id, ...stepContent })),
     }),
   ),
-  tags: z.array(z.object({ id, ...tagContent })),
+  tags: v.array(v.object({ id, ...tagContent })),
 });
 
 export const RECORD_SCHEMAS = {
-  week: z.object({
+  week: v.object({
     ...metadata,
-    sequenceNumber: z.int().min(1).max(MAX_COUNT),
+    sequenceNumber: createIntegerSchema(1, MAX_COUNT),
     startDate: weekDate,
     endDate: weekDate,
     nextStartDate: weekDate,
     closedAt: instant,
     snapshot,
   }),
-  task: z.object({
+  task: v.object({
     ...metadata,
     ...taskContent,
-    deferredUntil: date.nullable(),
-    sourceCaptureId: id.nullable(),
-    sourceFingerprint: derivedText.nullable(),
-    sourceIsUrgent: z.boolean(),
-    sourceDeadlineText: derivedText.nullable(),
+    deferredUntil: v.nullable(date),
+    sourceCaptureId: v.nullable(id),
+    sourceFingerprint: v.nullable(derivedText),
+    sourceIsUrgent: v.boolean(),
+    sourceDeadlineText: v.nullable(derivedText),
   }),
-  step: z.object({
+  step: v.object({
     ...metadata,
     ...stepContent,
     taskId: id,
-    order: z.int().min(-MAX_COUNT).max(MAX_COUNT),
-    origin: z.enum(["user", "ai"]),
+    order: createIntegerSchema(-MAX_COUNT, MAX_COUNT),
+    origin: v.picklist(["user", "ai"]),
   }),
-  tag: z.object({
+  tag: v.object({
     ...metadata,
     ...tagContent,
-    aliases: z.array(derivedText),
-    retiredAt: instant.nullable(),
+    aliases: v.array(derivedText),
+    retiredAt: v.nullable(instant),
   }),
-  taskTag: z
-    .object({ ...metadata, id: z.string(), taskId: id, tagId: id })
-    .refine(
-      (record) => record.id === createTaskTag(record.taskId, record.tagId).id,
-      { path: ["id"] },
+  taskTag: v.pipe(
+    v.object({ ...metadata, id: v.string(), taskId: id, tagId: id }),
+    v.forward(
+      v.check(
+        (record) => record.id === createTaskTag(record.taskId, record.tagId).id,
+      ),
+      ["id"],
     ),
-  usage: z.object({
+  ),
+  usage: v.object({
     ...metadata,
-    feature: z.enum(["scan", "aiPlan"]),
+    feature: v.picklist(["scan", "aiPlan"]),
     usedAt: instant,
   }),
 };

@@ -42,11 +42,15 @@ test.each([
   expect(() => parseBackup(text)).toThrow(expect.objectContaining({ code }));
 });
 
-test("omits an invalid record and reports its path", () => {
-  const backup = parseBackup(createTextWithTasks([TASK, { ...TASK, zone: 5 }]));
+test.each([
+  ["an invalid field", { ...TASK, zone: 5 }, ["task", 1, "zone"]],
+  ["a missing field", { ...TASK, note: undefined }, ["task", 1, "note"]],
+  ["the wrong type", null, ["task", 1]],
+])("omits a record with %s and reports its path", (_, record, path) => {
+  const backup = parseBackup(createTextWithTasks([TASK, record]));
 
   expect(backup.records.task).toEqual([TASK]);
-  expect(backup.invalidPaths).toEqual([["task", 1, "zone"]]);
+  expect(backup.invalidPaths).toEqual([path]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import * as v from "valibot";
 import { recordsArbitrary } from "../../../../dev/testing/recordArbitraries";
 import {
   SERVER_SCHEMAS,
@@ -31,6 +32,7 @@ const TEXT_VALUES = [
   ),
   ...[
     "a\0",
+    "😀".repeat(200),
     "#12345",
     "#ABCDEF",
     "weekly:6",
@@ -42,6 +44,7 @@ const TEXT_VALUES = [
     "2027-01-15",
     "2027-1-15",
     "2027-01-15T17:00",
+    "2027-01-15 17:00",
     "2027-01-15T17:00Z",
     "2027-01-15T17:00:00",
   ],
@@ -92,8 +95,7 @@ function compareSchemas(kind, values) {
   return [...fieldsByPath.values()].flatMap(({ path, replaceValue }) =>
     values.map((value) => ({
       change: `${path} = ${String(value).slice(0, 30)}`,
-      isValidInBackup: RECORD_SCHEMAS[kind].safeParse(replaceValue(value))
-        .success,
+      isValidInBackup: v.is(RECORD_SCHEMAS[kind], replaceValue(value)),
       isValidOnServer: !getServerSchemaErrors(
         getSchemaName(kind),
         replaceValue(value),
@@ -106,7 +108,7 @@ describe.each(RECORD_KINDS)("the %s schema", (kind) => {
   test("has the server's fields", () => {
     const { properties } = SERVER_SCHEMAS[getSchemaName(kind)];
 
-    expect(Object.keys(RECORD_SCHEMAS[kind].shape).sort()).toEqual(
+    expect(Object.keys(RECORD_SCHEMAS[kind].entries).sort()).toEqual(
       Object.keys(properties).sort(),
     );
   });
@@ -146,7 +148,5 @@ test.each([
 ])("rejects a %s with %j", (kind, changes) => {
   const [record] = getSampleRecords(kind);
 
-  expect(
-    RECORD_SCHEMAS[kind].safeParse({ ...record, ...changes }).success,
-  ).toBe(false);
+  expect(v.is(RECORD_SCHEMAS[kind], { ...record, ...changes })).toBe(false);
 });
