@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { maxFontScales } from "../../theme";
+import { BackButton } from "./BackButton";
 import { Icon } from "./Icon";
-import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { useStyles } from "./Headers.styles";
 
@@ -31,14 +30,9 @@ export function TitleHeader({ overline, title, children }) {
 /** A Back button, or with `isModal` a Close button, a centered title and one button as `children`. */
 export function NavigationHeader({ title, isModal = false, children }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        label={isModal ? "Close" : "Back"}
-        icon={isModal ? "x" : "chevron-left"}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton isModal={isModal} />
       <View style={styles.titles}>
         {Boolean(title) && (
           <Text

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { View } from "react-native";
+import { BackButton } from "../common/BackButton";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { TextInput } from "../common/TextInput";
@@ -8,7 +8,6 @@ import { useStyles } from "./SearchHeader.styles";
 
 export function SearchHeader({ query, onChangeQuery }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const inputRef = useRef(null);
 
   function clearQuery() {
@@ -18,11 +17,7 @@ export function SearchHeader({ query, onChangeQuery }) {
 
   return (
     <View style={styles.header}>
-      <IconButton
-        label="Back"
-        icon="chevron-left"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <View style={styles.field}>
         <Icon name="search" size={18} color="secondaryText" />
         <TextInput

@@ -14,12 +14,12 @@ import { Sheet } from "../common/Sheet";
 import { TextField } from "../common/TextField";
 import { TagDot } from "../tags/TagDot";
 
-const cleanName = (text) =>
+const parseTagName = (text) =>
   collapseWhitespace(text).replace(/^#(?=\p{L})/u, "");
 
 const NAME_RULES = {
   validate: (text) =>
-    cleanName(text) === "" || validateTagName(cleanName(text), []),
+    parseTagName(text) === "" || validateTagName(parseTagName(text), []),
 };
 
 /**
@@ -38,7 +38,7 @@ export function TagPickerSheet({
     mode: "onChange",
     defaultValues: { name: "" },
   });
-  const typedName = cleanName(useWatch({ control, name: "name" }));
+  const typedName = parseTagName(useWatch({ control, name: "name" }));
 
   const storedTags = useTags().filter(
     (tag) => !tag.retiredAt || tagNames.includes(tag.name),

@@ -3,13 +3,13 @@ import { useLayout } from "../../hooks/useLayout";
 import { Text } from "../common/Text";
 import { useStyles } from "./WrapUpHeading.styles";
 
-/** The week's `dates`, `title` and `message`, centered under the picture `children`. */
+/** The week's `dates`, `title` and `message`, centered under the illustration `children`. */
 export function WrapUpHeading({ dates, title, message, children }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   return (
     <View style={styles.heading}>
-      {children && <View style={styles.picture}>{children}</View>}
+      {children && <View style={styles.illustration}>{children}</View>}
       <Text variant="label" color="secondaryText" isCentered>
         {dates}
       </Text>

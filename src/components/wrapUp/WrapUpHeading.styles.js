@@ -3,6 +3,6 @@ import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
   heading: { alignItems: "center", gap: spacing.sm },
-  picture: { marginBottom: spacing.md },
+  illustration: { marginBottom: spacing.md },
   message: { maxWidth: 320 },
 }));
