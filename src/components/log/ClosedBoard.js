@@ -60,9 +60,10 @@ export function ClosedBoard({ week, tagsById }) {
     ),
     [navigation, tagsById, week.id],
   );
-  const renderPage = (zone) => (
+  const renderPage = (zone, isOffScreen) => (
     <ZonePage
       zone={zone}
+      isOffScreen={isOffScreen}
       tasks={groups[zone].tasks}
       renderTask={renderTask}
       emptyText={EMPTY_ZONE_TEXT}

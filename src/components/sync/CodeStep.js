@@ -9,8 +9,9 @@ import { PillButton } from "../common/PillButton";
 import { ScreenFooter } from "../common/Screen";
 import { Text } from "../common/Text";
 import { CodeInput } from "./CodeInput";
+import { SignInBody } from "./SignInBody";
+import { SignInError } from "./SignInError";
 import { useStyles } from "./CodeStep.styles";
-import { SignInBody, SignInError } from "./SignInParts";
 
 const RESEND_DELAY_MS = 30_000;
 const REFUSED_CODE_ERRORS = [
@@ -74,7 +75,6 @@ export function CodeStep({ flow }) {
           }
           onChange={handleChange}
         />
-        <SignInError error={flow.error} />
         <ButtonRow>
           <ResendButton flow={flow} />
           <PillButton
@@ -85,6 +85,7 @@ export function CodeStep({ flow }) {
         </ButtonRow>
       </SignInBody>
       <ScreenFooter hasDivider={false}>
+        <SignInError error={flow.error} />
         <Button
           label="Sign in"
           isDisabled={code.length < CODE_LENGTH}

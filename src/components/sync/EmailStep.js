@@ -2,7 +2,8 @@ import { validateEmail } from "../../domain/signIn";
 import { Button } from "../common/Button";
 import { ScreenFooter } from "../common/Screen";
 import { TextField } from "../common/TextField";
-import { SignInBody, SignInError } from "./SignInParts";
+import { SignInBody } from "./SignInBody";
+import { SignInError } from "./SignInError";
 
 /** `flow` is the result of `useSignIn`; `form` has the field "email". */
 export function EmailStep({ flow, form }) {
@@ -30,9 +31,9 @@ export function EmailStep({ flow, form }) {
           enterKeyHint="send"
           onSubmitEditing={submitEmail}
         />
-        <SignInError error={flow.error} />
       </SignInBody>
       <ScreenFooter hasDivider={false}>
+        <SignInError error={flow.error} />
         <Button
           label="Email me a code"
           isLoading={flow.pendingStep === "send"}

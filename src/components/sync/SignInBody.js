@@ -1,23 +1,16 @@
-import { useRef } from "react";
 import { View } from "react-native";
+import { useScrollToFocusedInput } from "../../hooks/useScrollToFocusedInput";
 import { Logo } from "../common/Logo";
-import { Notice } from "../common/Notice";
 import { ScreenBody } from "../common/Screen";
 import { Text } from "../common/Text";
-import { useStyles } from "./SignInParts.styles";
+import { useStyles } from "./SignInBody.styles";
 
 /** A heading above the fields in `children`, which stay in view when the keyboard opens. */
 export function SignInBody({ title, message, children }) {
   const styles = useStyles();
-  const scrollRef = useRef(null);
-  const scrollToFields = () =>
-    scrollRef.current?.scrollToEnd({ animated: false });
+  const scrollViewProps = useScrollToFocusedInput();
   return (
-    <ScreenBody
-      ref={scrollRef}
-      onLayout={scrollToFields}
-      onContentSizeChange={scrollToFields}
-    >
+    <ScreenBody {...scrollViewProps}>
       <View style={styles.heading}>
         <Logo size={64} />
         <Text role="heading" variant="subtitle" isCentered style={styles.title}>
@@ -29,17 +22,5 @@ export function SignInBody({ title, message, children }) {
       </View>
       {children}
     </ScreenBody>
-  );
-}
-
-export function SignInError({ error }) {
-  if (!error) return null;
-  const isOffline = error.code === "offline";
-  return (
-    <Notice
-      icon={isOffline ? "wifi-off" : "alert-circle"}
-      tone={isOffline ? "warning" : "danger"}
-      message={error.message}
-    />
   );
 }
