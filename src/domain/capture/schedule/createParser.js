@@ -2,6 +2,14 @@ import { Meridiem } from "chrono-node/en";
 
 import { KEEP_IN_TITLE } from "./results";
 
+export function createDateComponents(date) {
+  return {
+    year: date.getFullYear(),
+    month: date.getMonth() + 1,
+    day: date.getDate(),
+  };
+}
+
 /** Returns components with a certain meridiem, which marks `hour` as a 24-hour value. */
 export function createExactTime(hour, minute) {
   return { hour, minute, meridiem: hour < 12 ? Meridiem.AM : Meridiem.PM };
@@ -21,11 +29,7 @@ export function createParser(source, readMatch) {
       const value = readMatch(match, context.option);
       if (!value) return null;
       const { requires, date, keepInTitle, ...components } = value;
-      const dateComponents = date && {
-        year: date.getFullYear(),
-        month: date.getMonth() + 1,
-        day: date.getDate(),
-      };
+      const dateComponents = date && createDateComponents(date);
       const start = context.createParsingComponents({
         ...dateComponents,
         ...components,

@@ -8,6 +8,7 @@ import {
   UNITS,
 } from "../words/dates";
 import { isVerb } from "../words/verbs";
+import { applyOffsets } from "./applyOffsets";
 import { mergeAdjacentResults, removeOverlaps } from "./mergeResults";
 import { readSurroundings } from "./readSurroundings";
 import { getEndIndex, getRequirement, isVagueTime, Requires } from "./results";
@@ -134,5 +135,6 @@ export const refiners = [
   removeNonDates,
   removeOverlaps,
   mergeAdjacentResults,
+  applyOffsets,
   removeNonDeadlines,
 ].map((refine) => ({ refine }));
