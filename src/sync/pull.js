@@ -2,6 +2,7 @@ import { fetchPage } from "../api/sync";
 import { setValue } from "../db/keyValues";
 import { getRowsById, storeRows } from "../db/records";
 import { CURSOR_KEY, getCursor, getIdsWithUnpurgedTask } from "../db/sync";
+import { truncateWriteAheadLog } from "../db/writeAheadLog";
 import { CHILD_KINDS, RECORD_KINDS } from "../domain/records";
 import { mergeRow, overridePulledRecord } from "./mergeRow";
 import { mergeDuplicateTags } from "./mergeTags";
@@ -40,6 +41,12 @@ async function storePage(transaction, { records, cursor, hasMore }) {
   await setValue(transaction, CURSOR_KEY, cursor);
 }
 
+function hasTombstone({ records }) {
+  return Object.values(records)
+    .flat()
+    .some((record) => record.purgedAt);
+}
+
 /** Merges the server's changes, in one transaction per page together with its cursor. */
 export async function pullChanges(client) {
   let hasMore = true;
@@ -48,6 +55,7 @@ export async function pullChanges(client) {
     const page = await fetchPage(client, since);
     if (page.cursor > since)
       await client.write((transaction) => storePage(transaction, page));
+    if (hasTombstone(page)) await truncateWriteAheadLog(client);
     hasMore = page.hasMore;
   }
 }

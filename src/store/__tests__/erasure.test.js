@@ -7,6 +7,7 @@ import {
 } from "../../../dev/testing/createTestApp";
 import { openNodeConnection } from "../../../dev/testing/nodeSqlite";
 import { seedTasks } from "../../../dev/testing/seedTasks";
+import { pullChanges } from "../../sync/pull";
 import { createPendingPush, getPendingPush } from "../../sync/push";
 import { createSyncClient } from "../../sync/syncClient";
 import { deleteTask, purgeExpiredTasks, purgeTasks } from "../binActions";
@@ -71,4 +72,26 @@ test("a purge keeps the other records of a push that got no response", async () 
     pushId,
     records: { task: [{ title: "Buy milk" }] },
   });
+});
+
+test("a pulled purge leaves no content in the database files", async () => {
+  const now = app.services.getCurrentTime();
+  const createTombstone = ({ id }) => ({
+    id,
+    updatedAt: now,
+    deletedAt: now,
+    purgedAt: now,
+  });
+  const task = getStoredTask(app, taskId);
+  const records = {
+    task: [createTombstone(task)],
+    step: task.steps.map(createTombstone),
+  };
+  jest
+    .spyOn(app.services.httpClient, "get")
+    .mockResolvedValue({ data: { records, cursor: 1, hasMore: false } });
+
+  await pullChanges(createClient());
+
+  expect(findSecretsInFiles()).toEqual([]);
 });
