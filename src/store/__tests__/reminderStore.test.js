@@ -122,16 +122,25 @@ test("reconciles without a timer in the background", async () => {
   expect(notifier.scheduledReminders.size).toBe(0);
 });
 
-test("schedules the 65th reminder once an earlier one is cancelled", async () => {
-  await seedTasks(app, [
-    ...Array(63).fill({ title: "Review an invoice", deadline: "2027-01-20" }),
-    { title: "Renew the passport", deadline: "2027-01-21" },
-  ]);
-  expect(await getReminderTimes()).not.toContain("2027-01-21T09:00");
+describe("the 65th reminder", () => {
+  beforeEach(() =>
+    seedTasks(app, [
+      ...Array(63).fill({ title: "Review an invoice", deadline: "2027-01-20" }),
+      { title: "Renew the passport", deadline: "2027-01-21" },
+    ]),
+  );
 
-  await setTaskDone(app, taskId, true);
+  test("is not scheduled", async () => {
+    expect(await getReminderTimes()).not.toContain("2027-01-21T09:00");
+  });
 
-  expect(await getReminderTimes()).toContain("2027-01-21T09:00");
+  test("is scheduled once an earlier one is cancelled", async () => {
+    await waitForReconciliation();
+
+    await setTaskDone(app, taskId, true);
+
+    expect(await getReminderTimes()).toContain("2027-01-21T09:00");
+  });
 });
 
 describe("a deadline saved less than an hour ahead", () => {
