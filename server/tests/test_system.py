@@ -6,7 +6,7 @@ def test_health_succeeds_when_postgresql_answers(create_client):
 
 
 def test_health_reports_an_unavailable_database(create_client, database_url):
-    client = create_client(database_url=database_url.replace("quadrille_test", "missing"))
+    client = create_client(database_url=database_url.replace("quadrille_temporary", "missing"))
 
     response = client.get("/health")
 

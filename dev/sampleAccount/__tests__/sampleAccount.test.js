@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import {
   TABLE_NAMES,
   buildRecordSql,
@@ -33,9 +34,7 @@ async function findInvalidRecords(app) {
       selectJson(connection, sql),
     );
     invalidRecords.push(
-      ...records.filter(
-        (record) => !RECORD_SCHEMAS[kind].safeParse(record).success,
-      ),
+      ...records.filter((record) => !v.is(RECORD_SCHEMAS[kind], record)),
     );
   }
   return invalidRecords;
