@@ -11,5 +11,10 @@ export const useStyles = createThemedStyles(() => ({
   },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
-  actions: { maxWidth: "100%", gap: spacing.md, marginTop: spacing.lg },
+  actions: {
+    minWidth: 180,
+    maxWidth: "100%",
+    gap: spacing.md,
+    marginTop: spacing.lg,
+  },
 }));

@@ -1,7 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useId } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
