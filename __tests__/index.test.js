@@ -22,10 +22,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler() {},
 }));
 jest.mock("expo-speech-recognition", () => ({}));
-jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync: async () =>
-    require("../dev/testing/nodeSqlite").openNodeConnection(),
-}));
+jest.mock("expo-sqlite", () => require("../dev/testing/expoSqlite"));
 
 const [ProductionApp] = registerRootComponent.mock.lastCall;
 

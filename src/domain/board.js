@@ -1,5 +1,5 @@
 import { isDeferred } from "./deferral";
-import { compareTasks } from "./tasks";
+import { compareTasks, countDoneItems } from "./tasks";
 import { ZONES, mapZones } from "./zones";
 
 /** Returns the unarchived `tasks` that are neither in the Bin nor in Later. */
@@ -19,7 +19,7 @@ export function groupTasksByZone(tasks) {
       .sort(compareTasks);
     return {
       tasks: zoneTasks,
-      doneCount: zoneTasks.filter((task) => task.isDone).length,
+      doneCount: countDoneItems(zoneTasks),
     };
   });
 }

@@ -4,8 +4,9 @@ import { useEffect, useState } from "react";
 export function useDebouncedValue(value, delayMs) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (value === debouncedValue) return;
     const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
   return debouncedValue;
 }

@@ -50,7 +50,13 @@ export function BoardScreen({ navigation }) {
 
   const handleSelectZone = useCallback((zone) => selectZone(app, zone), [app]);
   const renderTask = useCallback(
-    (task) => <BoardTaskCard task={task} onOpenMenu={setMenuTaskId} />,
+    (task, isCompleting) => (
+      <BoardTaskCard
+        task={task}
+        isCompleting={isCompleting}
+        onOpenMenu={setMenuTaskId}
+      />
+    ),
     [],
   );
   const renderPage = (zone, isOffScreen) => (

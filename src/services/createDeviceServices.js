@@ -2,7 +2,6 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
-import { openDatabaseAsync } from "expo-sqlite";
 import { Appearance, Linking } from "react-native";
 import { createHttpClient } from "../api/httpClient";
 import { backupFiles } from "./backupFiles";
@@ -15,6 +14,7 @@ import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
 import { screenReader } from "./screenReader";
 import { speech } from "./speech";
+import { openConnection } from "./sqlite";
 import { textSharing } from "./textSharing";
 import { tokenStorage } from "./tokenStorage";
 
@@ -33,10 +33,7 @@ export function createDeviceServices(apiUrl) {
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     getCurrentTime: () => Date.now(),
-    // Android closes a cached connection when an earlier handle to it is garbage collected, as
-    // happens after the error boundary restarts the app.
-    openConnection: () =>
-      openDatabaseAsync("quadrille.db", { useNewConnection: true }),
+    openConnection,
     openSystemSettings: () => Linking.openSettings(),
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(

@@ -8,7 +8,11 @@ import { TaskSuggestions } from "../task/TaskSuggestions";
 import { TaskCard } from "./TaskCard";
 import { useStyles } from "./BoardTaskCard.styles";
 
-export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
+export const BoardTaskCard = memo(function BoardTaskCard({
+  task,
+  isCompleting,
+  onOpenMenu,
+}) {
   const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
@@ -18,12 +22,12 @@ export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
   );
 
   // The circle responds before the commit, and goes back by itself if the write fails.
-  const [isDone, showIsDone] = useOptimistic(task.isDone);
+  const [isChecked, setIsChecked] = useOptimistic(task.isDone || isCompleting);
 
   function handleToggle() {
     startTransition(async () => {
-      showIsDone(!isDone);
-      await setTaskDone(app, task.id, !isDone);
+      setIsChecked(!isChecked);
+      await setTaskDone(app, task.id, !isChecked);
     });
   }
 
@@ -34,7 +38,8 @@ export const BoardTaskCard = memo(function BoardTaskCard({ task, onOpenMenu }) {
 
   return (
     <TaskCard
-      task={{ ...task, isDone }}
+      task={task}
+      isChecked={isChecked}
       tagsById={tagsById}
       leadingChips={[
         isNew && !task.isDone && (

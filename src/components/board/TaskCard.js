@@ -10,6 +10,7 @@ const MENU_ACTIONS = [{ name: "longpress", label: "Move, put off or delete" }];
 /** A task in a list. Without `onToggle` the circle is not a control. `children` go below the summary. */
 export function TaskCard({
   task,
+  isChecked = task.isDone,
   onToggle,
   onPress,
   onLongPress,
@@ -17,7 +18,7 @@ export function TaskCard({
   ...summaryProps
 }) {
   const styles = useStyles();
-  const circle = <ProgressCircle task={task} />;
+  const circle = <ProgressCircle task={{ ...task, isDone: isChecked }} />;
   return (
     <Card testID="task-card" isPadded={false} style={styles.card}>
       <View style={styles.row}>
@@ -25,7 +26,7 @@ export function TaskCard({
           <Touchable
             role="checkbox"
             label={task.title}
-            aria-checked={task.isDone}
+            aria-checked={isChecked}
             onPress={onToggle}
             style={styles.circle}
           >

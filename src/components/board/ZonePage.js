@@ -1,15 +1,14 @@
 import { memo, useCallback, useMemo, useState } from "react";
-import { View } from "react-native";
-import Animated, { LinearTransition } from "react-native-reanimated";
+import { FlatList, View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { ZONE_LABELS, Zone } from "../../domain/zones";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useTheme } from "../../hooks/useTheme";
-import { durations } from "../../theme";
 import { EmptyState } from "../common/EmptyState";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { COMPLETION_DURATION_MS, CollapsibleRow } from "./CollapsibleRow";
 import { useStyles } from "./ZonePage.styles";
 
 const EMPTY_ZONE_TEXTS = {
@@ -31,24 +30,29 @@ const EMPTY_ZONE_TEXTS = {
   },
 };
 
-const ROW_TRANSITION = LinearTransition.duration(durations.medium);
-
-/** A task that is still open in `previousTasks` stays among the open ones while its circle fills. */
+/** A done task that is still open in `previousTasks` keeps its position and size while it animates. */
 function buildRows(tasks, previousTasks, isDoneExpanded) {
-  const previousOpenIds = new Set(
-    previousTasks.filter((task) => !task.isDone).map((task) => task.id),
+  const previousTasksById = new Map(
+    previousTasks.map((task) => [task.id, task]),
   );
-  const isListedAsDone = (task) => task.isDone && !previousOpenIds.has(task.id);
-  const openTasks = tasks.filter((task) => !isListedAsDone(task));
-  const doneTasks = tasks.filter(isListedAsDone);
+  const openRows = [];
+  const doneRows = [];
+  for (const task of tasks) {
+    const previousTask = previousTasksById.get(task.id) ?? task;
+    if (!task.isDone)
+      openRows.push({ key: task.id, task, isCompleting: false });
+    else if (!previousTask.isDone)
+      openRows.push({ key: task.id, task: previousTask, isCompleting: true });
+    else doneRows.push({ key: task.id, task, isCompleting: false });
+  }
 
-  if (doneTasks.length === 0) return openTasks;
+  if (doneRows.length === 0) return openRows;
   const toggleRow = {
-    id: "doneToggle",
-    doneCount: doneTasks.length,
+    key: "doneToggle",
+    doneCount: doneRows.length,
     isExpanded: isDoneExpanded,
   };
-  return [...openTasks, toggleRow, ...(isDoneExpanded ? doneTasks : [])];
+  return [...openRows, toggleRow, ...(isDoneExpanded ? doneRows : [])];
 }
 
 function DoneToggle({ doneCount, isExpanded, onChange }) {
@@ -111,35 +115,34 @@ export const ZonePage = memo(function ZonePage({
   const styles = useStyles();
   const { icon } = useTheme().zones[zone];
   const [isDoneExpanded, setIsDoneExpanded] = useState(isDoneInitiallyExpanded);
-  const previousTasks = useDebouncedValue(
-    tasks,
-    durations.medium + durations.short,
-  );
+  const previousTasks = useDebouncedValue(tasks, COMPLETION_DURATION_MS);
   const rows = useMemo(
     () => buildRows(tasks, previousTasks, isDoneExpanded),
     [tasks, previousTasks, isDoneExpanded],
   );
-  const isAllDone = rows.length === 1 && rows[0].id === "doneToggle";
+  const isAllDone = rows.length === 1 && !rows[0].task;
 
   const renderItem = useCallback(
-    ({ item }) =>
-      item.id === "doneToggle" ? (
+    ({ item: { task, isCompleting, doneCount, isExpanded } }) =>
+      task ? (
+        <CollapsibleRow isCompleting={isCompleting}>
+          {renderTask(task, isCompleting)}
+        </CollapsibleRow>
+      ) : (
         <DoneToggle
-          doneCount={item.doneCount}
-          isExpanded={item.isExpanded}
+          doneCount={doneCount}
+          isExpanded={isExpanded}
           onChange={setIsDoneExpanded}
         />
-      ) : (
-        renderTask(item)
       ),
     [renderTask],
   );
 
   return (
-    <Animated.FlatList
+    <FlatList
       data={rows}
       renderItem={renderItem}
-      itemLayoutAnimation={ROW_TRANSITION}
+
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       // An off-screen page renders only what a swipe would reveal.

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { useApp } from "../../hooks/useApp";
 import { usePlanGeneration } from "../../hooks/usePlanGeneration";
 import { usePlanAllowanceCheck } from "../../hooks/usePlanRequest";
@@ -31,6 +31,8 @@ export function TaskEditor({ task }) {
   const planOffsetRef = useRef(0);
   const addStepInputRef = useRef(null);
   const [sheetName, setSheetName] = useState(null);
+  // The rows below the plan are usually off screen, so they mount in a background render.
+  const isFirstFrame = useDeferredValue(false, true);
   const checkAllowance = usePlanAllowanceCheck();
   const generation = usePlanGeneration(task.id, {
     onGenerated: () =>
@@ -119,7 +121,7 @@ export function TaskEditor({ task }) {
             planOffsetRef.current = event.nativeEvent.layout.y;
           }}
         />
-        {!task.isDone && <TaskSchedule task={task} />}
+        {!isFirstFrame && !task.isDone && <TaskSchedule task={task} />}
       </KeyboardAwareBody>
       {sheetName === "menu" && (
         <MenuSheet title={task.title} items={menuItems} onClose={closeSheet} />
