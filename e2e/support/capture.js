@@ -15,6 +15,16 @@ export const LATER_PAGE = {
   reading: laterReading,
 };
 
+export const SAMPLE_TEXT = "tax filing due Fri; scroll news";
+export const SAMPLE_CLASSIFICATION = {
+  tasks: [
+    { id: "t1", title: "Tax filing", zone: 1, deadlineText: "Fri" },
+    { id: "t2", title: "Scroll news", zone: 4 },
+  ],
+  wins: [],
+  questions: [],
+};
+
 export function getDraftInput(page) {
   return page.getByRole("textbox", { name: "Brain dump" });
 }

@@ -1,5 +1,12 @@
 import { MIGRATIONS } from "./migrations";
 
+// The 32 MB page cache holds the tables that a search of five years scans.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;`;
+
 async function runInTransaction(connection, operation) {
   await connection.execAsync("BEGIN IMMEDIATE");
   try {
@@ -52,9 +59,7 @@ function createTransaction(connection, now) {
  * A callback must use its argument: awaiting `read` or `write` inside one deadlocks the queue.
  */
 export async function openDatabase(connection, getCurrentTime) {
-  await connection.execAsync(
-    "PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;",
-  );
+  await connection.execAsync(CONNECTION_PRAGMAS);
   await applyMigrations(connection);
 
   const commitListeners = new Set();

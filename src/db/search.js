@@ -5,11 +5,27 @@ import { getTasks } from "./tasks";
 import { IS_UNLOCKED_SQL, getLockParameters } from "./weeks";
 
 // instr has no wildcards, so % and _ are plain text. The parameters are a word, twice, and its tag ids.
-const WORD_CONDITION_SQL = `(
+const buildWordConditionSql = (childCondition) => `(
   instr(searchText, ?) OR id IN (
-    SELECT taskId FROM steps WHERE instr(searchText, ?) AND deletedAt IS NULL
+    SELECT taskId FROM steps WHERE instr(searchText, ?) AND ${childCondition}
     UNION ALL
-    SELECT taskId FROM taskTags WHERE tagId IN ${JSON_ARRAY_VALUES} AND deletedAt IS NULL))`;
+    SELECT taskId FROM taskTags WHERE tagId IN ${JSON_ARRAY_VALUES} AND ${childCondition}))`;
+
+// Without NOT INDEXED, SQLite reads every row through tasksByArchivedWeek, which takes twice as long.
+const FULL_SCAN = {
+  source: "tasks NOT INDEXED",
+  taskCondition: "purgedAt IS NULL",
+  wordCondition: buildWordConditionSql("deletedAt IS NULL"),
+};
+
+// Reads no row of an archived task, so its time does not grow with the history.
+const UNARCHIVED_SCAN = {
+  source: "tasks INDEXED BY tasksByArchivedWeek",
+  taskCondition: "purgedAt IS NULL AND archivedWeekId IS NULL",
+  wordCondition: buildWordConditionSql(
+    "deletedAt IS NULL AND taskId = tasks.id",
+  ),
+};
 
 function buildWordParameters(word, tags) {
   const tagIds = tags
@@ -20,7 +36,7 @@ function buildWordParameters(word, tags) {
 
 /**
  * Finds the tasks that contain all normalized `words`, of which there must be at least one. Closed
- * weeks up to `lastLockedWeek` are not searched.
+ * weeks up to `lastLockedWeek` are not searched, and with an `archivedLimit` of 0 none is.
  *
  * Returns `{ unarchivedIds, archivedCount, archivedTasks }`. `archivedTasks` are the task views of
  * the `archivedLimit` most recently completed matches, each with the dates of its `week`.
@@ -30,14 +46,15 @@ export async function searchTasks(
   { words, lastLockedWeek, archivedLimit },
 ) {
   const tags = await getTags(connection);
-  // Without NOT INDEXED, SQLite reads every row through tasksByArchivedWeek, which takes twice as long.
+  const { source, taskCondition, wordCondition } =
+    archivedLimit > 0 ? FULL_SCAN : UNARCHIVED_SCAN;
   const { weeksByTaskId, ...matches } = await selectJson(
     connection,
     `WITH matches AS MATERIALIZED (
-       SELECT id, archivedWeekId, doneAt FROM tasks NOT INDEXED
-       WHERE ${words.map(() => WORD_CONDITION_SQL).join(" AND ")}
-         AND purgedAt IS NULL
-         AND ifnull(archivedWeekId, '') NOT IN (SELECT id FROM weeks WHERE NOT ${IS_UNLOCKED_SQL})),
+       SELECT id, archivedWeekId, doneAt FROM ${source}
+       WHERE ${words.map(() => wordCondition).join(" AND ")}
+         AND ${taskCondition}
+         AND (archivedWeekId IS NULL OR archivedWeekId NOT IN (SELECT id FROM weeks WHERE NOT ${IS_UNLOCKED_SQL}))),
      archivedPage AS (
        SELECT * FROM matches WHERE archivedWeekId IS NOT NULL ORDER BY doneAt DESC, id LIMIT ?)
      SELECT json_object(

@@ -24,10 +24,13 @@ export function useDatabaseQuery(query, kinds) {
 
   useEffect(() => {
     let isCurrent = true;
-    database.read(query).then(
-      (data) => isCurrent && setResult({ data }),
-      (error) => isCurrent && setResult({ error }),
-    );
+    // A query that is replaced while it waits in the queue is skipped.
+    database
+      .read((connection) => isCurrent && query(connection))
+      .then(
+        (data) => isCurrent && setResult({ data }),
+        (error) => isCurrent && setResult({ error }),
+      );
     return () => {
       isCurrent = false;
     };

@@ -6,6 +6,7 @@ import { updateCapture } from "../store/captureStore";
 import { addReviewItems } from "../store/reviewActions";
 import { useApp } from "./useApp";
 import { useDatabaseQuery } from "./useDatabaseQuery";
+import { useStableCallback } from "./useStableCallback";
 
 const MATCHED_KINDS = ["task", "step", "tag", "taskTag"];
 const NO_KINDS = [];
@@ -45,14 +46,21 @@ export function useReview(capture) {
     updateCapture(app, capture.id, { review: { ...review, ...changes } });
   }
 
+  const answerQuestion = useStableCallback((questionId, optionIndex) =>
+    updateReview({ answers: { ...answers, [questionId]: optionIndex } }),
+  );
+  const addSeparately = useStableCallback((itemId) =>
+    updateReview({ separateItemIds: [...separateItemIds, itemId] }),
+  );
+
   /** Each of `itemEdits` is an item's `id` with the fields to change. */
-  function editItems(itemEdits) {
+  const editItems = useStableCallback((itemEdits) => {
     const entries = itemEdits.map(({ id, ...changes }) => [
       id,
       { ...edits[id], ...changes },
     ]);
     updateReview({ edits: { ...edits, ...Object.fromEntries(entries) } });
-  }
+  });
 
   async function addItems() {
     setIsAdding(true);
@@ -66,10 +74,8 @@ export function useReview(capture) {
     isAdding,
     items,
     questions: result.questions,
-    answerQuestion: (questionId, optionIndex) =>
-      updateReview({ answers: { ...answers, [questionId]: optionIndex } }),
-    addSeparately: (itemId) =>
-      updateReview({ separateItemIds: [...separateItemIds, itemId] }),
+    answerQuestion,
+    addSeparately,
     editItems,
     addItems,
   };

@@ -11,8 +11,7 @@ export function useSearchResults(words) {
   const app = useApp();
   const lastLockedWeek = useLastLockedWeek();
   const [paging, setPaging] = useState(null);
-  const archivedLimit =
-    paging?.words === words ? paging.archivedLimit : ARCHIVE_PAGE_SIZE;
+  const archivedLimit = paging?.words === words ? paging.archivedLimit : 0;
 
   const query = useCallback(
     (connection) =>
@@ -24,10 +23,12 @@ export function useSearchResults(words) {
     [app, words, lastLockedWeek, archivedLimit],
   );
 
-  return {
-    ...useDatabaseQuery(query, SEARCHED_KINDS),
-    hasLockedWeeks: lastLockedWeek !== null,
-    loadNextPage: () =>
-      setPaging({ words, archivedLimit: archivedLimit + ARCHIVE_PAGE_SIZE }),
-  };
+  const result = useDatabaseQuery(query, SEARCHED_KINDS);
+  const loadNextPage = () =>
+    setPaging({ words, archivedLimit: archivedLimit + ARCHIVE_PAGE_SIZE });
+
+  // The current tasks are shown first, and the slower search of closed weeks follows.
+  if (archivedLimit === 0 && result.data?.words === words) loadNextPage();
+
+  return { ...result, hasLockedWeeks: lastLockedWeek !== null, loadNextPage };
 }

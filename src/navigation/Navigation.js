@@ -7,9 +7,9 @@ import {
 import { useMemo, useState } from "react";
 import { Screen } from "../components/common/Screen";
 import { SheetHost } from "../components/common/SheetHost";
-import { Toast } from "../components/common/Toast";
 import { useTheme } from "../hooks/useTheme";
 import { RootStack } from "./RootStack";
+import { RouteToast } from "./RouteToast";
 import { useReminderNavigation } from "./useReminderNavigation";
 
 const LINKING = {
@@ -73,7 +73,7 @@ export function Navigation({ children }) {
         <RootStack />
         {children}
       </SheetHost>
-      <Toast />
+      <RouteToast navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

@@ -4,7 +4,7 @@ import { getCalendar } from "./boardStore";
 
 export const ARCHIVE_PAGE_SIZE = 20;
 
-/** Returns `{ words, groups, archivedCount }` for the `options` of `searchTasks`, inside a read. */
+/** Returns `{ words, groups, archivedCount, isComplete }` for the `options` of `searchTasks`, inside a read. */
 export async function readSearchResults(app, connection, options) {
   const { unarchivedIds, archivedTasks, archivedCount } = await searchTasks(
     connection,
@@ -20,5 +20,6 @@ export async function readSearchResults(app, connection, options) {
     words: options.words,
     groups: groupTasksByLocation(tasks, getCalendar(app)),
     archivedCount,
+    isComplete: options.archivedLimit > 0,
   };
 }

@@ -14,7 +14,8 @@ const DURATION_MS = 5000;
 // With a screen reader it takes many swipes to reach Undo.
 const SCREEN_READER_DURATION_MS = 30_000;
 
-export function Toast() {
+/** It clears one row of controls at the bottom of the screen, or two with `isRaised`. */
+export function Toast({ isRaised }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const app = useApp();
@@ -49,7 +50,11 @@ export function Toast() {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { marginBottom: insets.bottom }]}
+      style={[
+        styles.container,
+        isRaised && styles.raisedContainer,
+        { marginBottom: insets.bottom },
+      ]}
     >
       {toast && (
         <Animated.View

@@ -2,15 +2,15 @@ import { createThemedStyles } from "../../hooks/useTheme";
 import { radii, spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  // The offset clears the tab bar with the capture bar, and a footer of two buttons.
   container: {
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
-    bottom: 140,
+    bottom: 88,
     alignItems: "center",
     pointerEvents: "box-none",
   },
+  raisedContainer: { bottom: 140 },
   toast: {
     width: "100%",
     maxWidth: 480,

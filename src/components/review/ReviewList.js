@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { suggestDeferral } from "../../domain/deferral";
 import { changesTask, createsTask } from "../../domain/review";
@@ -27,7 +27,7 @@ function AllDuplicatesMessage() {
   );
 }
 
-export function ReviewList({
+export const ReviewList = memo(function ReviewList({
   items,
   questions,
   onAnswer,
@@ -121,7 +121,9 @@ export function ReviewList({
           return row ? <View style={styles.row}>{row}</View> : null;
         }}
         ListHeaderComponent={areAllDuplicates ? AllDuplicatesMessage : null}
-        windowSize={5}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         contentContainerStyle={styles.content}
       />
       {openItem && changesTask(openItem) && (
@@ -140,4 +142,4 @@ export function ReviewList({
       )}
     </>
   );
-}
+});

@@ -57,13 +57,16 @@ export function SearchResults({ words }) {
           />
         )
       }
+      initialNumToRender={7}
       ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          tone="highlight"
-          title="No matches"
-          message="Check the spelling, or try fewer words."
-        />
+        data.isComplete && (
+          <EmptyState
+            icon="search"
+            tone="highlight"
+            title="No matches"
+            message="Check the spelling, or try fewer words."
+          />
+        )
       }
       ListFooterComponent={
         hasLockedWeeks && (

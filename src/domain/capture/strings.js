@@ -43,7 +43,7 @@ export function splitAtLength(text, maxLength) {
 }
 
 /** Upper-cases the first letter, unless the first word is like "iPhone", a URL or an address. */
-export function capitalize(text) {
+export function capitalizeText(text) {
   const [firstWord] = text.split(" ", 1);
   return /\p{Lu}|[@/_]|\.\p{L}/u.test(firstWord)
     ? text

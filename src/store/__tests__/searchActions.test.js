@@ -57,6 +57,16 @@ test.each([
   ]);
 
   expect(await findTitles(query)).toEqual(["File taxes"]);
+  expect(await findTitles(query, { archivedLimit: 0 })).toEqual(["File taxes"]);
+});
+
+test("searches no closed week with an archivedLimit of 0", async () => {
+  await archiveTasks([{ title: "File taxes" }]);
+
+  expect(await runSearch("taxes", { archivedLimit: 0 })).toMatchObject({
+    archivedCount: 0,
+    isComplete: false,
+  });
 });
 
 test("a task must contain every word", async () => {

@@ -9,7 +9,7 @@ import { createFingerprint } from "../duplicates/fingerprint";
 import { createSourceFingerprint } from "../duplicates/sourceFingerprint";
 import { parseStepLine } from "../outline/stepLines";
 import { findSchedule, resolveSchedule } from "../schedule/findSchedule";
-import { capitalize, joinParts, splitAtLength } from "../strings";
+import { capitalizeText, joinParts, splitAtLength } from "../strings";
 
 /** Returns `title` without its deadline and repeat phrases, if `schedule` stores what they say. */
 function removeSchedulePhrases(title, schedule, context) {
@@ -42,7 +42,7 @@ function createTitle(writtenTitle, item, schedule, context) {
     )
     .map((phrase) => `(${collapseWhitespace(phrase)})`);
   return splitAtLength(
-    capitalize([title, ...new Set(unresolvedPhrases)].join(" ")),
+    capitalizeText([title, ...new Set(unresolvedPhrases)].join(" ")),
     MAX_TITLE_LENGTH,
   );
 }

@@ -11,7 +11,7 @@ import {
   getSourceDetailKeys,
 } from "../duplicates/sourceFingerprint";
 import { formatStepLine } from "../outline/stepLines";
-import { capitalize, joinParts, splitAtLength } from "../strings";
+import { capitalizeText, joinParts, splitAtLength } from "../strings";
 import { MARKED_URGENT } from "../zones/chooseZone";
 
 const NO_DETAILS = { steps: [], note: null, tickedStepIds: [] };
@@ -20,7 +20,7 @@ const NO_DETAILS = { steps: [], note: null, tickedStepIds: [] };
 function limitSteps({ steps, note }, maxStepCount) {
   const keptSteps = steps
     .slice(0, maxStepCount)
-    .map((step) => ({ ...step, text: capitalize(step.text) }));
+    .map((step) => ({ ...step, text: capitalizeText(step.text) }));
   const overflowSteps = [
     ...keptSteps.filter((step) => step.text.length > MAX_STEP_LENGTH),
     ...steps.slice(maxStepCount),

@@ -5,7 +5,7 @@ import { normalizeSearchText } from "../../text";
 import { Zone } from "../../zones";
 import { createFingerprint } from "../duplicates/fingerprint";
 import { getSourceWordings } from "../duplicates/sourceFingerprint";
-import { capitalize } from "../strings";
+import { capitalizeText } from "../strings";
 import { WEEKDAY_SPELLINGS } from "../words/dates";
 import { createAlternation } from "../words/wordList";
 import { URGENT_WORDING } from "../words/zoneKeywords";
@@ -30,7 +30,7 @@ function getUrgencyReason({ title, deadline }, now) {
   if (dayCount === 0) return "Due today";
   if (dayCount === 1) return "Due tomorrow";
   if (dayCount < URGENT_WITHIN_DAYS)
-    return `Due ${capitalize(WEEKDAY_SPELLINGS[date.getDay()][0])}`;
+    return `Due ${capitalizeText(WEEKDAY_SPELLINGS[date.getDay()][0])}`;
   if (dayCount === URGENT_WITHIN_DAYS) return "Due in a week";
   const text = normalizeSearchText(title);
   return URGENT_WORDING_PATTERN.test(text) && !NEGATION.test(text)

@@ -7,7 +7,7 @@ const MAX_PHRASE_WORDS = 4;
 const NAME_AFTER_VERB =
   /^((?:call|email|text|ask|tell|meet|thank|(?:reply|talk) to) )bill\b/i;
 
-function pluralize(keyword) {
+function pluralizeKeyword(keyword) {
   if (/[^aeiou]y$/.test(keyword)) return `${keyword.slice(0, -1)}ies`;
   return /(?:s|x|z|ch|sh)$/.test(keyword) ? `${keyword}es` : `${keyword}s`;
 }
@@ -15,7 +15,7 @@ function pluralize(keyword) {
 // Reversed, so that the first group that lists a keyword keeps it.
 const GROUP_INDEX_BY_KEYWORD = new Map(
   KEYWORD_GROUPS.flatMap(({ keywords }, groupIndex) =>
-    [...keywords, ...keywords.map(pluralize)].map((keyword) => [
+    [...keywords, ...keywords.map(pluralizeKeyword)].map((keyword) => [
       keyword,
       groupIndex,
     ]),
