@@ -87,3 +87,22 @@ test.each(["The site is down, fix right now", "Passport expires, renew soon"])(
     expect(getTitles(text)).toEqual([text]);
   },
 );
+
+test("splits before a task that the writer keeps meaning to do", () => {
+  expect(
+    getTitles("the car needs oil and I keep meaning to cancel Netflix"),
+  ).toEqual(["The car needs oil", "Cancel Netflix"]);
+});
+
+test.each([
+  [
+    "tomorrow drop the kids off then go to the dentist at 10:30",
+    "2027-01-12T10:30",
+  ],
+  ["pay rent tomorrow; go to the dentist at 10:30", "2027-01-11T10:30"],
+])("in %j the time is %s", (text, deadline) => {
+  expect(getItems(text)[1]).toMatchObject({
+    title: "Go to the dentist",
+    deadline,
+  });
+});

@@ -1,3 +1,4 @@
+import { getDeadlineDate } from "../../deadlines";
 import {
   findSchedule,
   parseStandaloneSchedule,
@@ -73,6 +74,19 @@ function readComment(sentence, context) {
   };
 }
 
+/** In one sentence, a time without a date is on the day that an earlier clause names. */
+function inheritDates(entries, context) {
+  if (entries.length === 1) return entries;
+  let date = null;
+  return entries.map((entry) => {
+    const schedule = findSchedule(entry.title, context);
+    if (schedule?.hasDate) date = getDeadlineDate(schedule.deadline);
+    return schedule?.hasTime && !schedule.hasDate
+      ? { ...entry, scheduleText: date }
+      : entry;
+  });
+}
+
 function splitEntries(text, isListItem, context) {
   const entries = [];
   let leadingComments = [];
@@ -82,9 +96,11 @@ function splitEntries(text, isListItem, context) {
       sentences.length > 1 ? readComment(sentence, context) : null;
     if (!comment) {
       const content = (index > 0 && removeBullet(sentence)) || sentence;
-      const [first, ...others] = (
-        isListItem ? [content] : splitClauses(content, context)
-      ).map(createEntry);
+      const clauses = isListItem ? [content] : splitClauses(content, context);
+      const [first, ...others] = inheritDates(
+        clauses.map(createEntry),
+        context,
+      );
       entries.push(leadingComments.reduce(inheritFields, first), ...others);
       leadingComments = [];
     } else if (entries.length > 0) {

@@ -37,7 +37,9 @@ export const INTENT_ADVERBS = parseList(
 );
 
 /** Phrases that introduce a task with or without a subject. */
-export const INTENT_PHRASES = parseList(`
+export const INTENT_PHRASES =
+  parseList(`keep meaning to, keep forgetting to, been meaning to,
+  
   need to, have to, got to, gotta, ought to, want to, wanna, remember to, remind me to,
   don't forget to, do not forget to, can't forget to, mustn't forget to, make sure to,
   make sure i, be sure to, note to self, don't let me forget to`);
