@@ -46,7 +46,7 @@ function CaptureRow({ capture, onPress }) {
         />
       }
       label={getPreview(capture)}
-      description={`${status} · ${formatDeadline(toTimedDeadline(capture.createdAt), today, locale)}`}
+      description={`${status}\n${formatDeadline(toTimedDeadline(capture.createdAt), today, locale)}`}
       onPress={onPress}
     />
   );

@@ -26,8 +26,9 @@ const ZoneTile = memo(function ZoneTile({
   const { icon, text, container } = zones[zone];
   const { shortName } = ZONE_LABELS[zone];
   const color = isSelected ? colors.onPrimary : text;
-  const hasRoomForIcon =
-    `${doneCount}${totalCount}`.length <= (isCompact ? 2 : 3);
+  const digitCount = `${doneCount}${totalCount}`.length;
+  const hasRoomForIcon = digitCount <= (isCompact ? 2 : 3);
+  const hasRoomForLargeCount = digitCount <= (isCompact ? 5 : 6);
 
   return (
     <Touchable
@@ -47,7 +48,7 @@ const ZoneTile = memo(function ZoneTile({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={{ color }}
+          style={[{ color }, !hasRoomForLargeCount && styles.smallCount]}
         >
           {doneCount}
           <Text

@@ -16,6 +16,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  smallCount: { fontSize: 15 },
   name: { marginBottom: 6, fontFamily: fonts.semibold },
   badge: {
     position: "absolute",
