@@ -13,9 +13,11 @@ export async function getUnpurgedRecords(connection) {
   for (const kind of RECORD_KINDS) {
     records[kind] = await selectJson(
       connection,
-      `SELECT json_group_array(${buildRecordSql(kind)} ORDER BY id) AS json
+      `SELECT json_group_array(${buildRecordSql(kind)}) AS json
        FROM ${TABLE_NAMES[kind]} WHERE purgedAt IS NULL`,
     );
+    // ORDER BY would copy every record into a temporary index.
+    records[kind].sort((a, b) => (a.id < b.id ? -1 : 1));
   }
   return records;
 }

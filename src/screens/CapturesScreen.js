@@ -22,7 +22,7 @@ const STATUS_TONES = {
   pending: "warning",
   failed: "danger",
 };
-const MAX_PREVIEW_LENGTH = 36;
+const MAX_PREVIEW_LENGTH = 26;
 
 function getPreview({ kind, photoIds, rawText }) {
   if (kind === "photo") return formatCount(photoIds.length, "scanned page");

@@ -47,15 +47,22 @@ function hasTombstone({ records }) {
     .some((record) => record.purgedAt);
 }
 
+async function commitPage(client, page) {
+  // Lets pending taps and requests run between parsing the page and merging it.
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  await client.write((transaction) => storePage(transaction, page));
+  if (hasTombstone(page)) await truncateWriteAheadLog(client);
+}
+
 /** Merges the server's changes, in one transaction per page together with its cursor. */
 export async function pullChanges(client) {
-  let hasMore = true;
-  while (hasMore) {
-    const since = await client.read(getCursor);
-    const page = await fetchPage(client, since);
-    if (page.cursor > since)
-      await client.write((transaction) => storePage(transaction, page));
-    if (hasTombstone(page)) await truncateWriteAheadLog(client);
-    hasMore = page.hasMore;
-  }
+  const since = await client.read(getCursor);
+  let page = await fetchPage(client, since);
+  // The next page downloads while this one is merged.
+  while (page.hasMore)
+    [page] = await Promise.all([
+      fetchPage(client, page.cursor),
+      commitPage(client, page),
+    ]);
+  if (page.cursor > since) await commitPage(client, page);
 }
