@@ -14,7 +14,7 @@ import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
 import { screenReader } from "./screenReader";
 import { speech } from "./speech";
-import { openConnection } from "./sqlite";
+import { preopenConnection } from "./sqlite";
 import { textSharing } from "./textSharing";
 import { tokenStorage } from "./tokenStorage";
 
@@ -33,7 +33,7 @@ export function createDeviceServices(apiUrl) {
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     getCurrentTime: () => Date.now(),
-    openConnection,
+    openConnection: preopenConnection(),
     openSystemSettings: () => Linking.openSettings(),
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(

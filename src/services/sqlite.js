@@ -39,3 +39,11 @@ export async function openConnection() {
       (await getAllAsync(sql, parameters))[0] ?? null,
   };
 }
+
+/** Returns an `openConnection` whose first connection starts opening now, while the UI modules load. */
+export function preopenConnection() {
+  const connections = [openConnection()];
+  // The caller that takes the connection receives its error.
+  connections[0].catch(() => {});
+  return () => connections.pop() ?? openConnection();
+}

@@ -28,8 +28,9 @@ class StoredRecord(Base):
     account_id: Mapped[UUID] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE", onupdate="CASCADE"), primary_key=True
     )
-    kind: Mapped[str] = mapped_column(Text, primary_key=True)
-    id: Mapped[str] = mapped_column(Text, primary_key=True)
+    # The "C" collation compares bytes, which makes index inserts and lookups faster.
+    kind: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    id: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     # The validated record as JSON text, which a pull returns without parsing it.
     body: Mapped[str] = mapped_column(Text)

@@ -1,6 +1,5 @@
 """Validates pushed records and stores those that are newer than the stored ones."""
 
-import json
 from collections.abc import Sequence
 from datetime import timedelta
 from http import HTTPStatus
@@ -8,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import ValidationError
+from pydantic_core import to_json
 from sqlalchemy import func, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
@@ -113,7 +113,7 @@ async def select_newer_rows(
     connection: AsyncConnection, account_id: UUID, since: int, rows: Sequence[PushedRow]
 ) -> list[PushedRow]:
     """Return the `rows` to store. Raise SyncConflictError if one changed after `since`."""
-    keys = json.dumps([{"kind": row.kind, "id": row.id} for row in rows])
+    keys = to_json([{"kind": row.kind, "id": row.id} for row in rows]).decode()
     result = await connection.execute(SELECT_STORED_ROWS, {"account_id": account_id, "keys": keys})
     stored_rows = {(stored.kind, stored.id): stored for stored in result}
 
@@ -138,7 +138,7 @@ async def write_rows(
         for row_revision, row in enumerate(rows, start=revision + 1)
     ]
     await connection.execute(
-        UPSERT_ROWS, {"account_id": account_id, "rows": json.dumps(numbered_rows)}
+        UPSERT_ROWS, {"account_id": account_id, "rows": to_json(numbered_rows).decode()}
     )
     await connection.execute(
         update(Account).where(Account.id == account_id).values(revision=revision + len(rows))

@@ -31,8 +31,8 @@ def upgrade() -> None:
             sa.ForeignKey("accounts.id", ondelete="CASCADE", onupdate="CASCADE"),
             primary_key=True,
         ),
-        sa.Column("kind", sa.Text, primary_key=True),
-        sa.Column("id", sa.Text, primary_key=True),
+        sa.Column("kind", sa.Text(collation="C"), primary_key=True),
+        sa.Column("id", sa.Text(collation="C"), primary_key=True),
         sa.Column("revision", sa.BigInteger, nullable=False),
         sa.Column("body", sa.Text, nullable=False),
         sa.Column(

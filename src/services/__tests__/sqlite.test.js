@@ -1,4 +1,4 @@
-import { openConnection } from "../sqlite";
+import { openConnection, preopenConnection } from "../sqlite";
 
 jest.mock("expo-sqlite", () => require("../../../dev/testing/expoSqlite"));
 
@@ -30,4 +30,10 @@ test("a statement runs again after it has failed", async () => {
   await expect(connection.runAsync(INSERT_SQL, [1])).rejects.toThrow("UNIQUE");
 
   expect(await connection.runAsync(INSERT_SQL, [2])).toEqual({ changes: 1 });
+});
+
+test("a preopened connection is returned only once", async () => {
+  const openNextConnection = preopenConnection();
+
+  expect(await openNextConnection()).not.toBe(await openNextConnection());
 });
