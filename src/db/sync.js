@@ -15,14 +15,19 @@ export async function getCursor(connection) {
 }
 
 /** Returns up to `limit` dirty records that were not refused. */
-export function getWaitingRecords(connection, kind, limit) {
+export function getWaitingRecords(connection, kind, limit, offset) {
   const table = TABLE_NAMES[kind];
   return selectJson(
     connection,
     `SELECT json_group_array(${buildRecordSql(kind)}) AS json
-     FROM (SELECT * FROM ${table} WHERE isDirty AND syncError IS NULL LIMIT ?) AS ${table}`,
-    [limit],
+     FROM (SELECT * FROM ${table} WHERE isDirty AND syncError IS NULL LIMIT ? OFFSET ?) AS ${table}`,
+    [limit, offset],
   );
+}
+
+/** Returns a number that increases with every row that the connection writes. */
+export async function getChangeCount(connection) {
+  return selectJson(connection, "SELECT total_changes() AS json");
 }
 
 /** Notes that the server stored `records`. A row that changed during the request stays dirty. */

@@ -6,6 +6,7 @@ import { truncateWriteAheadLog } from "../db/writeAheadLog";
 import { CHILD_KINDS, RECORD_KINDS } from "../domain/records";
 import { mergeRow, overridePulledRecord } from "./mergeRow";
 import { mergeDuplicateTags } from "./mergeTags";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const getIds = (records) => records.map((record) => record.id);
 
@@ -48,8 +49,7 @@ function hasTombstone({ records }) {
 }
 
 async function commitPage(client, page) {
-  // Lets pending taps and requests run between parsing the page and merging it.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   await client.write((transaction) => storePage(transaction, page));
   if (hasTombstone(page)) await truncateWriteAheadLog(client);
 }

@@ -3,75 +3,43 @@ import { getValue, setValue } from "../db/keyValues";
 import {
   CURSOR_KEY,
   PENDING_PUSH_KEY,
+  getChangeCount,
   getCursor,
-  getWaitingRecords,
   markRecordRefused,
   markRecordsPushed,
 } from "../db/sync";
-import { RECORD_KINDS } from "../domain/records";
+import { collectBatch } from "./collectBatch";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
-const MAX_BATCH_RECORDS = 500;
-// Small enough for a slow connection to send within the request timeout.
-const TARGET_BATCH_BYTES = 1_000_000;
-// Leaves room for the rest of a request under the server's limit of 8 MiB.
-const MAX_RECORD_BYTES = 8_000_000;
-
-const textEncoder = new TextEncoder();
-
-function getByteCount(record) {
-  return textEncoder.encode(JSON.stringify(record)).length;
+/** Stores the request for `records`. Returns `{ push, changeCount }`, or null without records. */
+async function storePendingPush(client, transaction, records) {
+  if (Object.keys(records).length === 0) return null;
+  const push = {
+    pushId: client.createId(),
+    since: await getCursor(transaction),
+    records,
+  };
+  await setValue(transaction, PENDING_PUSH_KEY, push);
+  return { push, changeCount: await getChangeCount(transaction) };
 }
 
-/** Returns the next dirty records by kind. A record above TARGET_BATCH_BYTES is sent alone. */
-async function collectBatch(transaction) {
-  const records = {};
-  let recordCount = 0;
-  let batchBytes = 0;
-  for (const kind of RECORD_KINDS) {
-    for (const record of await getWaitingRecords(
-      transaction,
-      kind,
-      MAX_BATCH_RECORDS - recordCount,
-    )) {
-      const byteCount = getByteCount(record);
-      if (byteCount > MAX_RECORD_BYTES) {
-        await markRecordRefused(
-          transaction,
-          kind,
-          record,
-          `byteCount=${byteCount} exceeds MAX_RECORD_BYTES=${MAX_RECORD_BYTES}`,
-        );
-        continue;
-      }
-      if (recordCount > 0 && batchBytes + byteCount > TARGET_BATCH_BYTES)
-        return records;
-      records[kind] ??= [];
-      records[kind].push(record);
-      recordCount += 1;
-      batchBytes += byteCount;
-    }
-  }
-  return records;
-}
-
-/** Stores and returns the next push request, or returns null if no record is waiting. */
 export function createPendingPush(client) {
-  return client.write(async (transaction) => {
-    const records = await collectBatch(transaction);
-    if (Object.keys(records).length === 0) return null;
-    const push = {
-      pushId: client.createId(),
-      since: await getCursor(transaction),
-      records,
-    };
-    await setValue(transaction, PENDING_PUSH_KEY, push);
-    return push;
-  });
+  return client.write(async (transaction) =>
+    storePendingPush(client, transaction, await collectBatch(transaction)),
+  );
 }
 
 /** Returns the push request whose response never arrived, or null. */
 export function getPendingPush(client) {
   return client.read((connection) => getValue(connection, PENDING_PUSH_KEY));
+}
+
+/** Returns null if the server has changes to the records that must be pulled first. */
+function sendPush(client, push) {
+  return postRecords(client, push).catch((error) => {
+    if (error.code === "sync_conflict") return null;
+    throw error;
+  });
 }
 
 async function storePushResponse(transaction, push, { cursor, rejected }) {
@@ -90,15 +58,44 @@ async function storePushResponse(transaction, push, { cursor, rejected }) {
   await setValue(transaction, CURSOR_KEY, cursor);
 }
 
-/** Sends `push`. Returns false if the server has changes to its records that must be pulled first. */
-export async function sendPendingPush(client, push) {
-  const response = await postRecords(client, push).catch((error) => {
-    if (error.code === "sync_conflict") return null;
-    throw error;
-  });
-  await client.write(async (transaction) => {
-    if (response) await storePushResponse(transaction, push, response);
-    await setValue(transaction, PENDING_PUSH_KEY, null);
-  });
-  return response !== null;
+async function finishPush(transaction, push, response) {
+  if (response) await storePushResponse(transaction, push, response);
+  await setValue(transaction, PENDING_PUSH_KEY, null);
+}
+
+export async function repeatUnansweredPush(client) {
+  const push = await getPendingPush(client);
+  if (!push) return;
+  const response = await sendPush(client, push);
+  await client.write((transaction) => finishPush(transaction, push, response));
+}
+
+async function prefetchNextBatch(client, push) {
+  await yieldToEventLoop();
+  return client.write((transaction) => collectBatch(transaction, push.records));
+}
+
+/** Pushes until no record is waiting, reading each batch during the previous request. Returns false on a conflict. */
+export async function pushChanges(client) {
+  let pending = await createPendingPush(client);
+  while (pending) {
+    const { push, changeCount } = pending;
+    const [response, nextBatch] = await Promise.all([
+      sendPush(client, push),
+      prefetchNextBatch(client, push),
+    ]);
+    pending = await client.write(async (transaction) => {
+      const isNextBatchStale =
+        (await getChangeCount(transaction)) !== changeCount;
+      await finishPush(transaction, push, response);
+      if (!response) return null;
+      return storePendingPush(
+        client,
+        transaction,
+        isNextBatchStale ? await collectBatch(transaction) : nextBatch,
+      );
+    });
+    if (!response) return false;
+  }
+  return true;
 }

@@ -1,5 +1,5 @@
 import { pullChanges } from "./pull";
-import { createPendingPush, getPendingPush, sendPendingPush } from "./push";
+import { pushChanges, repeatUnansweredPush } from "./push";
 
 const MAX_CONFLICTS_PER_RUN = 5;
 
@@ -23,19 +23,15 @@ export function createSyncClient({ database, services }, token, signal) {
 /** Pulls, then pushes until no record is waiting. Runs on one database must not overlap. */
 export async function syncRecords(client) {
   // Whether the server stored an unanswered push decides which synced copies a merge must use.
-  const unansweredPush = await getPendingPush(client);
-  if (unansweredPush) await sendPendingPush(client, unansweredPush);
-  await pullChanges(client);
+  await repeatUnansweredPush(client);
 
-  let conflictCount = 0;
-  while (conflictCount < MAX_CONFLICTS_PER_RUN) {
-    const push = await createPendingPush(client);
-    if (!push) return;
-    const isStored = await sendPendingPush(client, push);
-    if (!isStored) {
-      conflictCount += 1;
-      await pullChanges(client);
-    }
+  for (
+    let conflictCount = 0;
+    conflictCount < MAX_CONFLICTS_PER_RUN;
+    conflictCount += 1
+  ) {
+    await pullChanges(client);
+    if (await pushChanges(client)) return;
   }
   throw new Error(
     `conflictCount reached MAX_CONFLICTS_PER_RUN=${MAX_CONFLICTS_PER_RUN}`,

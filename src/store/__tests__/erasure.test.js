@@ -64,7 +64,7 @@ describe.each([
 });
 
 test("a purge keeps the other records of a push that got no response", async () => {
-  const { pushId } = await createPendingPush(createClient());
+  const { pushId } = (await createPendingPush(createClient())).push;
 
   await purgeTasks(app, [taskId]);
 
