@@ -1,5 +1,3 @@
-import email
-import email.policy
 import ssl
 from contextlib import ExitStack
 from datetime import timedelta
@@ -7,33 +5,15 @@ from smtplib import SMTPAuthenticationError, SMTPNotSupportedError
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
 from app.auth.mailer import create_mailer, create_sign_in_message
 from dev.console_mailer import ConsoleMailer
-from dev.processes import find_free_port
-
-HOST = "127.0.0.1"
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
-        return "250 OK"
+from dev.smtp_server import SMTP_HOST, Inbox, create_tls_context, start_smtp_server
 
 
 def check_credentials(server, session, envelope, mechanism, credentials):
     return AuthResult(success=credentials == (b"user", b"password"), handled=False)
-
-
-def create_tls_context(authority, host=HOST):
-    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    authority.issue_cert(host).configure_cert(context)
-    return context
 
 
 @pytest.fixture
@@ -61,20 +41,12 @@ def connect_mailer(create_settings, inbox):
     with ExitStack() as stack:
 
         def connect_mailer(security, tls_context, **setting_overrides):
-            port = find_free_port()
             tls_option = {"ssl_context" if security == "tls" else "tls_context": tls_context}
-            server = Controller(
-                inbox,
-                HOST,
-                port,
-                server_hostname=HOST,
-                authenticator=check_credentials,
-                **tls_option,
+            port = stack.enter_context(
+                start_smtp_server(inbox, authenticator=check_credentials, **tls_option)
             )
-            server.start()
-            stack.callback(server.stop)
             settings = create_settings(
-                smtp_host=HOST,
+                smtp_host=SMTP_HOST,
                 smtp_port=port,
                 smtp_security=security,
                 smtp_sender="Quadrille <sign-in@example.com>",
