@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useApp } from "../../src/hooks/useApp";
 import { createFakeSpeech } from "../fakes/speech";
 import { loadGeneratedAccount, loadSampleAccount } from "../sampleAccount";
+import { purgeCapturedTasks } from "../testing/purgeCapturedTasks";
 import { seedTasks } from "../testing/seedTasks";
 
 /** Exposes `globalThis.quadrille`, through which browser tests and benchmarks arrange data. */
@@ -16,6 +17,7 @@ export function AutomationBridge() {
       navigation,
       createFakeSpeech,
       seedTasks: (tasks) => seedTasks(app, tasks),
+      purgeCapturedTasks: () => purgeCapturedTasks(app),
       loadSampleAccount: () => loadSampleAccount(app),
       loadGeneratedAccount: (options) => loadGeneratedAccount(app, options),
     };

@@ -24,6 +24,7 @@ const ERROR_CODES = {
 export const INITIAL_BILLING_STATE = {
   isOffline: false,
   billingMode: "accept",
+  billingLatencyMs: 0,
   remainingPassCount: 312,
   entitlement: FREE_ENTITLEMENT,
 };
@@ -66,11 +67,11 @@ function getExpiryTime(plan, now) {
 export function createFakeBilling({
   getCurrentTime,
   store = createStore(() => INITIAL_BILLING_STATE),
-  latencyMs = 0,
 }) {
   async function simulateRequest(methodName) {
-    if (latencyMs > 0)
-      await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    const { billingLatencyMs } = store.getState();
+    if (billingLatencyMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, billingLatencyMs));
     const state = store.getState();
     const mode = state.isOffline ? "unreachable" : state.billingMode;
     const errorCode = ERROR_CODES[mode][methodName];

@@ -2,8 +2,6 @@ import { createFakeBilling } from "../fakes/billing";
 import { applyOfflineSwitch } from "./applyOfflineSwitch";
 import { switchStore } from "./switchStore";
 
-const BILLING_LATENCY_MS = 600;
-
 function overridePremiumFlag(response) {
   const { isPremiumFlagForced } = switchStore.getState();
   if (isPremiumFlagForced && response.config.url === "/config")
@@ -19,7 +17,6 @@ export function createSwitchableServices(services) {
     billing: createFakeBilling({
       getCurrentTime: services.getCurrentTime,
       store: switchStore,
-      latencyMs: BILLING_LATENCY_MS,
     }),
   };
 }

@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { addDaysToDate } from "../../src/domain/dates";
 import { Zone } from "../../src/domain/zones";
 import { PLANS } from "./plans";
@@ -118,22 +119,53 @@ function generateOpenTask(random, weekCount, today) {
   };
 }
 
+function generateLaterTask(random, today) {
+  const deferredUntil = addDaysToDate(today, 30 + random.getInteger(60));
+  return { ...generateTask(random, 0), deferredUntil };
+}
+
+function generateBinTask(random, today) {
+  const deletionDate = addDaysToDate(today, -random.getInteger(6));
+  return {
+    ...generateTask(random, 0),
+    deletedAt: parseISO(deletionDate).getTime(),
+  };
+}
+
+const generateList = (length, generateItem) =>
+  Array.from({ length }, generateItem);
+
+export function generateTitles(count, seed) {
+  const random = createRandom(seed);
+  return generateList(count, () => generateTask(random, 0).title);
+}
+
 /** Returns an account for `storeAccount`. Equal arguments give an equal account. */
 export function generateAccount({
   weekCount,
   archivedTaskCount,
   openTaskCount,
+  laterTaskCount,
+  binTaskCount,
   seed,
   today,
 }) {
   const random = createRandom(seed);
-  // Open tasks come first, so one seed gives the same Board with any length of history.
-  const openTasks = Array.from({ length: openTaskCount }, () =>
-    generateOpenTask(random, weekCount, today),
-  );
-  const archivedTasks = Array.from(
-    { length: weekCount > 0 ? archivedTaskCount : 0 },
+  // These come first, so one seed gives the same Board with any length of history.
+  const unarchivedTasks = [
+    ...generateList(openTaskCount, () =>
+      generateOpenTask(random, weekCount, today),
+    ),
+    ...generateList(laterTaskCount, () => generateLaterTask(random, today)),
+    ...generateList(binTaskCount, () => generateBinTask(random, today)),
+  ];
+  const archivedTasks = generateList(
+    weekCount > 0 ? archivedTaskCount : 0,
     () => generateArchivedTask(random, weekCount),
   );
-  return { weekCount, tags: TAGS, tasks: [...archivedTasks, ...openTasks] };
+  return {
+    weekCount,
+    tags: TAGS,
+    tasks: [...archivedTasks, ...unarchivedTasks],
+  };
 }

@@ -25,6 +25,8 @@ export function loadGeneratedAccount(
     weekCount = 260,
     archivedTaskCount = 10_000,
     openTaskCount = 40,
+    laterTaskCount = 0,
+    binTaskCount = 0,
     seed = 1,
   } = {},
 ) {
@@ -35,6 +37,8 @@ export function loadGeneratedAccount(
       weekCount,
       archivedTaskCount,
       openTaskCount,
+      laterTaskCount,
+      binTaskCount,
       seed,
       today,
     }),
