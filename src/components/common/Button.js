@@ -1,7 +1,5 @@
-import { maxFontScales } from "../../theme";
-import { Icon } from "./Icon";
+import { ButtonContent } from "./ButtonContent";
 import { Spinner } from "./Spinner";
-import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useStyles } from "./Button.styles";
 
@@ -33,21 +31,15 @@ export function Button({
       style={[styles.button, styles[variant], style]}
       {...props}
     >
-      {isLoading ? (
-        <Spinner color={color} />
-      ) : (
-        icon && <Icon name={icon} size={18} color={color} />
-      )}
-      <Text
-        variant="button"
-        maxFontSizeMultiplier={maxFontScales.control}
+      {isLoading && <Spinner color={color} />}
+      <ButtonContent
+        label={label}
+        icon={isLoading ? undefined : icon}
+        trailingIcon={trailingIcon}
         color={color}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+        textVariant="button"
+        iconSize={18}
+      />
     </Touchable>
   );
 }

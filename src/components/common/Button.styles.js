@@ -16,5 +16,4 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surfaceVariant },
   plain: { minHeight: sizes.touchTarget },
   danger: { backgroundColor: colors.danger },
-  label: { flexShrink: 1 },
 }));

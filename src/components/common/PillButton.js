@@ -1,7 +1,5 @@
 import { View } from "react-native";
-import { maxFontScales } from "../../theme";
-import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { ButtonContent } from "./ButtonContent";
 import { Touchable } from "./Touchable";
 import { useStyles } from "./PillButton.styles";
 
@@ -15,21 +13,17 @@ export function PillButton({
   ...props
 }) {
   const styles = useStyles();
-  const color = isSelected ? "onPrimary" : "primary";
   return (
     <Touchable label={label} style={[styles.target, style]} {...props}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {icon && <Icon name={icon} size={15} color={color} />}
-        <Text
-          variant="captionStrong"
-          maxFontSizeMultiplier={maxFontScales.control}
-          color={color}
-          isCentered
-          style={styles.label}
-        >
-          {label}
-        </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
+        <ButtonContent
+          label={label}
+          icon={icon}
+          trailingIcon={trailingIcon}
+          color={isSelected ? "onPrimary" : "primary"}
+          textVariant="captionStrong"
+          iconSize={15}
+        />
       </View>
     </Touchable>
   );

@@ -24,5 +24,4 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primary,
   },
-  label: { flexShrink: 1 },
 }));

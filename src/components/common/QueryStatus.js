@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
-import { ScreenBody } from "../common/Screen";
-import { Spinner } from "../common/Spinner";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { ScreenBody } from "./Screen";
+import { Spinner } from "./Spinner";
 import { useStyles } from "./QueryStatus.styles";
 
 /** The body of a screen whose database `query` is loading or has failed. `subject` is a plural noun. */

@@ -1,0 +1,5 @@
+import { createThemedStyles } from "../../hooks/useTheme";
+
+export const useStyles = createThemedStyles(() => ({
+  label: { flexShrink: 1 },
+}));
