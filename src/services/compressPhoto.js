@@ -7,21 +7,17 @@ const JPEG_QUALITY = 0.8;
 export async function compressPhoto(uri) {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
-  const scale = Math.min(
-    1,
-    MAX_EDGE_PIXELS / Math.max(original.width, original.height),
-  );
-  const resized = await context
-    .resize({ width: Math.round(original.width * scale) })
-    .renderAsync();
+  const scale = MAX_EDGE_PIXELS / Math.max(original.width, original.height);
+  const width = Math.round(original.width * scale);
+  const resized =
+    scale < 1 ? await context.resize({ width }).renderAsync() : original;
   const result = await resized.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
 
   // The bitmaps are native memory, which the garbage collector frees late.
-  [original, resized, context].forEach((sharedObject) =>
-    sharedObject.release(),
-  );
+  for (const sharedObject of new Set([original, resized, context]))
+    sharedObject.release();
   return result.uri;
 }

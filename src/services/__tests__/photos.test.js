@@ -42,7 +42,6 @@ async function savePhoto(photoId) {
 test.each([
   [3000, 4000, 1500],
   [4000, 3000, 2000],
-  [600, 800, 600],
 ])(
   "a %i×%i photo is resized to the width %i",
   async (width, height, expectedWidth) => {
@@ -53,6 +52,14 @@ test.each([
     expect(context.resize).toHaveBeenCalledWith({ width: expectedWidth });
   },
 );
+
+test("a photo within the size limit is not resized", async () => {
+  const context = mockImage(1500, 2000);
+
+  await compressPhoto("original.heic");
+
+  expect(context.resize).not.toHaveBeenCalled();
+});
 
 test("stores the compressed copy", async () => {
   expect(await (await savePhoto("first")).text()).toBe("compressed.jpg");
