@@ -134,18 +134,31 @@ function parseSchedule(text, context, isKnownSchedule) {
   };
 }
 
+// Several rules parse the same title, and many lines of a capture share one deadline phrase.
+const schedulesByContext = new WeakMap();
+
+function getCachedSchedule(text, context, isKnownSchedule) {
+  if (!schedulesByContext.has(context))
+    schedulesByContext.set(context, new Map());
+  const schedules = schedulesByContext.get(context);
+  const cacheKey = `${isKnownSchedule} ${text}`;
+  if (!schedules.has(cacheKey))
+    schedules.set(cacheKey, parseSchedule(text, context, isKnownSchedule));
+  return schedules.get(cacheKey);
+}
+
 /**
  * Finds the deadline and repeat phrases in a title whose whitespace is collapsed. Returns null, or
  * `{ deadline, alternativeDeadline, recurrenceRule, phrase, deadlineText, recurrenceText, hasDate,
  * hasTime, remainingText }`. `alternativeDeadline` is set when a weekday contradicts its date.
  */
 export function findSchedule(title, context) {
-  return parseSchedule(title, context, false);
+  return getCachedSchedule(title, context, false);
 }
 
 /** Like `findSchedule` for text known to be a deadline or repeat, so "sat" needs no context. */
 export function resolveSchedule(phrase, context) {
-  return parseSchedule(phrase, context, true);
+  return getCachedSchedule(phrase, context, true);
 }
 
 /** Returns the schedule if `text` holds nothing else, otherwise null. */
