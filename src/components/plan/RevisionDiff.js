@@ -1,5 +1,7 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { formatMinutes } from "../../domain/dateFormats";
+import { useIncrementalList } from "../../hooks/useIncrementalList";
 import { IconBadge } from "../common/IconBadge";
 import { RowGroup } from "../common/Row";
 import { Text } from "../common/Text";
@@ -30,7 +32,7 @@ function describeEstimate({ step, minutes }) {
   return ` · ${formatMinutes(minutes)}${previous}`;
 }
 
-function DiffRow({ row }) {
+const DiffRow = memo(function DiffRow({ row }) {
   const styles = useStyles();
   const { status, step, text } = row;
   const { label, icon, tone } = STATUS_MARKS[status];
@@ -57,13 +59,17 @@ function DiffRow({ row }) {
       </View>
     </View>
   );
-}
+});
 
+const getRowKey = (row) => row.step?.id ?? row.order;
+
+/** `rows` is a stable result of `buildRevisionDiff`. */
 export function RevisionDiff({ rows }) {
+  const renderedRows = useIncrementalList(rows, getRowKey);
   return (
     <RowGroup>
-      {rows.map((row) => (
-        <DiffRow key={row.step?.id ?? row.order} row={row} />
+      {renderedRows.map((row) => (
+        <DiffRow key={getRowKey(row)} row={row} />
       ))}
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { buildRevisionDiff, isRowModified } from "../../domain/plans/revision";
@@ -29,9 +29,11 @@ export function RevisionSheet({ task, onClose }) {
   const { control, getValues, handleSubmit, reset } = useForm({
     defaultValues: { change: getTextDraft(app, draftKey) ?? "" },
   });
-  const rows = revision
-    ? buildRevisionDiff(acceptedSteps ?? task.steps, revision)
-    : [];
+  const steps = acceptedSteps ?? task.steps;
+  const rows = useMemo(
+    () => (revision ? buildRevisionDiff(steps, revision) : []),
+    [steps, revision],
+  );
 
   useLeaveListener(() => setTextDraft(app, draftKey, getValues("change")));
 

@@ -8,13 +8,13 @@ import {
   useDragReorder,
   useDragStyle,
 } from "../../hooks/useDragReorder";
-import { useIncrementalList } from "../../hooks/useIncrementalList";
+import { BATCH_SIZE, useIncrementalList } from "../../hooks/useIncrementalList";
 import { deleteStep, moveStep, setStepDone } from "../../store/stepActions";
 import { SwipeableRow } from "../common/SwipeableRow";
 import { StepRow } from "./StepRow";
 import { useStyles } from "./StepList.styles";
 
-const FIRST_FRAME_STEP_COUNT = 8;
+const getStepId = (step) => step.id;
 
 // The drag cancels the press, so the haptic long press has to end first.
 const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 50;
@@ -55,9 +55,9 @@ const EditableStep = memo(function EditableStep({
 
 function GestureStepList({ steps, onEdit }) {
   const app = useApp();
-  const renderedSteps = useIncrementalList(steps, FIRST_FRAME_STEP_COUNT);
+  const renderedSteps = useIncrementalList(steps, getStepId);
   const { gesture, drag, setRowHeight } = useDragReorder(
-    renderedSteps.map((step) => step.id),
+    renderedSteps.map(getStepId),
     (fromIndex, toIndex) => moveStep(app, steps[fromIndex], toIndex),
   );
 
@@ -90,7 +90,7 @@ export function StepList({ steps, onEdit }) {
   const isFirstFrame = useDeferredValue(false, true);
 
   if (!isFirstFrame) return <GestureStepList steps={steps} onEdit={onEdit} />;
-  return steps.slice(0, FIRST_FRAME_STEP_COUNT).map((step) => (
+  return steps.slice(0, BATCH_SIZE).map((step) => (
     <Fragment key={step.id}>
       <StepRow
         step={step}

@@ -1,5 +1,5 @@
 import { MAX_STEPS_PER_TASK } from "../limits";
-import { getNextOrder, hasSameText } from "./steps";
+import { createStepTextIndex, getNextOrder } from "./steps";
 
 /*
  * A revision is `{ sentSteps, proposedSteps }`: a task's steps when the request was sent, and the
@@ -20,16 +20,6 @@ function isRevisable(step, sentSteps) {
   );
 }
 
-/** Matches by text too, because a provider can omit the id of a step that it keeps. */
-function findProposedStep(candidates, proposal, proposedIds) {
-  return (
-    candidates.find((step) => step.id === proposal.id) ??
-    candidates.find(
-      (step) => !proposedIds.has(step.id) && hasSameText(step, proposal),
-    )
-  );
-}
-
 const createRow = (status, step, { text, minutes } = step) => ({
   status,
   step,
@@ -44,18 +34,22 @@ function matchProposals(steps, { sentSteps, proposedSteps }) {
   const doneOrDeletedSteps = [...steps, ...sentSteps].filter(
     ({ id }) => !openSteps.some((step) => step.id === id),
   );
+  // A provider can omit the id of a step that it keeps, so such steps are matched by text.
+  const findOmittedSteps = createStepTextIndex(
+    openSteps.filter(({ id }) => !proposedIds.has(id)),
+  );
+  const findDoneOrDeletedSteps = createStepTextIndex(doneOrDeletedSteps);
   let candidates = openSteps;
 
   return proposedSteps.flatMap(({ id, text, minutes = null }) => {
-    const proposal = { id, text, minutes };
     if (doneOrDeletedSteps.some((step) => step.id === id)) return [];
 
-    const step = findProposedStep(candidates, proposal, proposedIds);
+    const step =
+      candidates.find((candidate) => candidate.id === id) ??
+      findOmittedSteps(text).find((omitted) => candidates.includes(omitted));
     if (!step) {
-      const isRepeated = doneOrDeletedSteps.some((otherStep) =>
-        hasSameText(otherStep, proposal),
-      );
-      return isRepeated ? [] : [createRow("new", null, proposal)];
+      const isRepeated = findDoneOrDeletedSteps(text).length > 0;
+      return isRepeated ? [] : [createRow("new", null, { text, minutes })];
     }
 
     candidates = candidates.filter((candidate) => candidate !== step);

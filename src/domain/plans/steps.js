@@ -28,14 +28,21 @@ export function getMoveEdits(steps, stepId, toIndex) {
   );
 }
 
-export function hasSameText(step, otherStep) {
-  return normalizeName(step.text) === normalizeName(otherStep.text);
+/** Returns a function that returns those of `steps` that have a given text, in any case or spacing. */
+export function createStepTextIndex(steps) {
+  const stepsByText = new Map();
+  for (const step of steps) {
+    const key = normalizeName(step.text);
+    stepsByText.set(key, [...(stepsByText.get(key) ?? []), step]);
+  }
+  return (text) => stepsByText.get(normalizeName(text)) ?? [];
 }
 
 /** Returns those of `generatedSteps` that `steps` does not have yet and has room for. */
 export function selectNewSteps(steps, generatedSteps) {
+  const findStepsByText = createStepTextIndex(steps);
   return generatedSteps
-    .filter((generated) => !steps.some((step) => hasSameText(step, generated)))
+    .filter(({ text }) => findStepsByText(text).length === 0)
     .slice(0, Math.max(0, MAX_STEPS_PER_TASK - steps.length))
     .map(({ text, minutes = null }) => ({ text, minutes, origin: "ai" }));
 }
