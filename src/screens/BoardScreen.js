@@ -18,6 +18,7 @@ import { WrapUpInvitation } from "../components/wrapUp/WrapUpInvitation";
 import { groupTasksByZone } from "../domain/board";
 import { Zone, mapZones } from "../domain/zones";
 import { useApp, useAppStore } from "../hooks/useApp";
+import { useScreenValue } from "../hooks/useScreenValue";
 import { useSyncRefreshControl } from "../hooks/useSyncRefreshControl";
 import { useFilteredBoardTasks } from "../hooks/useTasks";
 import { clearAddedTasks, selectZone } from "../store/boardStore";
@@ -26,13 +27,10 @@ import { useStyles } from "./BoardScreen.styles";
 export function BoardScreen({ navigation }) {
   const styles = useStyles();
   const app = useApp();
-  const tasks = useFilteredBoardTasks();
+  const tasks = useScreenValue(useFilteredBoardTasks());
   const selectedZone = useAppStore("board", (state) => state.selectedZone);
   const addedTaskIds = useAppStore("board", (state) => state.addedTaskIds);
-  const isFiltered = useAppStore(
-    "board",
-    (state) => state.filterTagId !== null,
-  );
+  const filterTagId = useAppStore("board", (state) => state.filterTagId);
   const refreshControl = useSyncRefreshControl();
   const [menuTaskId, setMenuTaskId] = useState(null);
 
@@ -41,6 +39,7 @@ export function BoardScreen({ navigation }) {
     [app, navigation],
   );
 
+  const isFiltered = filterTagId !== null;
   const isEmpty = tasks.length === 0 && !isFiltered;
   const groups = useMemo(() => groupTasksByZone(tasks), [tasks]);
   const addedCounts = mapZones(
@@ -82,7 +81,6 @@ export function BoardScreen({ navigation }) {
         />
         {!isEmpty && <BoardToolbar />}
         <OfflineBanner />
-
         {isFiltered ? <CoverageCard tasks={tasks} /> : <WrapUpInvitation />}
       </View>
       {isEmpty ? (
@@ -93,6 +91,8 @@ export function BoardScreen({ navigation }) {
             <EmptyFilter />
           ) : (
             <ZonePager
+              // A new filter starts each list at its top, with only its first cards mounted.
+              key={filterTagId}
               selectedZone={selectedZone}
               onSelect={handleSelectZone}
               renderPage={renderPage}

@@ -52,6 +52,17 @@ async function reloadTasks(connection, previousTasksById, taskIds) {
   return tasksById;
 }
 
+/** Unchanged tags keep their identity too. */
+async function reloadTags(connection, previousTagsById) {
+  const tags = (await getTags(connection)).map((tag) => {
+    const previousTag = previousTagsById.get(tag.id);
+    return JSON.stringify(tag) === JSON.stringify(previousTag)
+      ? previousTag
+      : tag;
+  });
+  return indexById(tags);
+}
+
 export async function loadBoard(app) {
   await app.database.read(async (connection) => {
     app.stores.board.setState({
@@ -68,7 +79,7 @@ export async function loadBoard(app) {
 export function startBoardUpdates({ database, stores }) {
   return database.addCommitListener(async ({ kinds, taskIds }, connection) => {
     if (kinds.size === 0) return;
-    const { tasksById, filterTagId } = stores.board.getState();
+    const { tasksById, tagsById, filterTagId } = stores.board.getState();
     const update =
       taskIds.size > 0
         ? createTaskState(await reloadTasks(connection, tasksById, taskIds))
@@ -76,7 +87,7 @@ export function startBoardUpdates({ database, stores }) {
     if (kinds.has("week"))
       update.lastClosedWeek = await getLastClosedWeek(connection);
     if (kinds.has("tag")) {
-      update.tagsById = indexById(await getTags(connection));
+      update.tagsById = await reloadTags(connection, tagsById);
       const filterTag = update.tagsById.get(filterTagId);
       if (!filterTag || filterTag.retiredAt) update.filterTagId = null;
     }

@@ -30,10 +30,9 @@ export function updateStep(app, stepId, changes) {
   );
 }
 
-export async function setStepDone(app, stepId, isDone) {
-  const isSaved = await updateStep(app, stepId, { isDone });
-  if (isSaved) app.services.haptics.playImpact();
-  return isSaved;
+export function setStepDone(app, stepId, isDone) {
+  app.services.haptics.playImpact();
+  return updateStep(app, stepId, { isDone });
 }
 
 export function moveStep(app, step, toIndex) {

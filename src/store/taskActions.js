@@ -60,9 +60,9 @@ export async function setTaskDone(app, taskId, isDone) {
       writeTaskCompletion(app, transaction, taskId, value),
     );
 
+  app.services.haptics.playImpact();
   const isSaved = await saveCompletion(isDone);
   if (isSaved) {
-    app.services.haptics.playImpact();
     showUndoToast(
       app,
       isDone ? getCompletionMessage(app, taskId) : "Reopened",

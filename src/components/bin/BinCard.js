@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { getRemainingBinDays } from "../../domain/bin";
-import { getTaskTags } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
 import { useApp, useAppStore } from "../../hooks/useApp";
-import { useTagsById } from "../../hooks/useTags";
+import { useTaskTags } from "../../hooks/useTags";
 import { restoreTask } from "../../store/binActions";
 import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
@@ -34,7 +33,7 @@ export const BinCard = memo(function BinCard({ task, onPurge }) {
   const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
-  const tagsById = useTagsById();
+  const tags = useTaskTags(task);
   return (
     <SwipeableRow
       isCard
@@ -59,7 +58,7 @@ export const BinCard = memo(function BinCard({ task, onPurge }) {
               />
             )}
             <ZoneChip zone={task.zone} />
-            {getTaskTags(task, tagsById).map((tag) => (
+            {tags.map((tag) => (
               <TagChip key={tag.id} tag={tag} />
             ))}
           </ChipRow>

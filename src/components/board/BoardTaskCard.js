@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, startTransition, useOptimistic } from "react";
+import { memo } from "react";
 import { useApp, useAppStore } from "../../hooks/useApp";
-import { useTagsById } from "../../hooks/useTags";
-import { setTaskDone } from "../../store/taskActions";
+import { useTaskTags } from "../../hooks/useTags";
 import { Chip } from "../common/Chip";
 import { TaskSuggestions } from "../task/TaskSuggestions";
 import { TaskCard } from "./TaskCard";
@@ -16,20 +15,10 @@ export const BoardTaskCard = memo(function BoardTaskCard({
   const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
-  const tagsById = useTagsById();
+  const tags = useTaskTags(task);
   const isNew = useAppStore("board", (state) =>
     state.addedTaskIds.has(task.id),
   );
-
-  // The circle responds before the commit, and goes back by itself if the write fails.
-  const [isChecked, setIsChecked] = useOptimistic(task.isDone || isCompleting);
-
-  function handleToggle() {
-    startTransition(async () => {
-      setIsChecked(!isChecked);
-      await setTaskDone(app, task.id, !isChecked);
-    });
-  }
 
   function handleLongPress() {
     app.services.haptics.playSelection();
@@ -39,14 +28,13 @@ export const BoardTaskCard = memo(function BoardTaskCard({
   return (
     <TaskCard
       task={task}
-      isChecked={isChecked}
-      tagsById={tagsById}
+      isDone={task.isDone || isCompleting}
+      tags={tags}
       leadingChips={[
         isNew && !task.isDone && (
           <Chip key="new" label="New" tone="highlight" />
         ),
       ]}
-      onToggle={handleToggle}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
       onLongPress={handleLongPress}
     >

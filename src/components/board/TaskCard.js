@@ -2,45 +2,42 @@ import { View } from "react-native";
 import { Card } from "../common/Card";
 import { Touchable } from "../common/Touchable";
 import { ProgressCircle } from "../task/ProgressCircle";
+import { TaskCheckbox } from "../task/TaskCheckbox";
 import { TaskSummary } from "../task/TaskSummary";
 import { useStyles } from "./TaskCard.styles";
 
 const MENU_ACTIONS = [{ name: "longpress", label: "Move, put off or delete" }];
 
-/** A task in a list. Without `onToggle` the circle is not a control. `children` go below the summary. */
+/** A task in a list. With `isFrozen` the circle is not a control. `children` go below the summary. */
 export function TaskCard({
   task,
-  isChecked = task.isDone,
-  onToggle,
+  isDone = task.isDone,
+  isFrozen = false,
   onPress,
   onLongPress,
   children,
   ...summaryProps
 }) {
   const styles = useStyles();
-  const circle = <ProgressCircle task={{ ...task, isDone: isChecked }} />;
   return (
     <Card testID="task-card" isPadded={false} style={styles.card}>
       <View style={styles.row}>
-        {onToggle ? (
-          <Touchable
-            role="checkbox"
-            label={task.title}
-            aria-checked={isChecked}
-            onPress={onToggle}
-            style={styles.circle}
-          >
-            {circle}
-          </Touchable>
-        ) : (
+        {isFrozen ? (
           <View
             accessible
             role="img"
-            aria-label={task.isDone ? "Done" : "Open"}
+            aria-label={isDone ? "Done" : "Open"}
             style={styles.circle}
           >
-            {circle}
+            <ProgressCircle task={task} />
           </View>
+        ) : (
+          <TaskCheckbox
+            task={task}
+            isDone={isDone}
+            label={task.title}
+            style={styles.circle}
+          />
         )}
         {/* Without a label, a screen reader reads the title and the chips. */}
         <Touchable
@@ -50,7 +47,7 @@ export function TaskCard({
           onAccessibilityAction={onLongPress}
           style={styles.body}
         >
-          <TaskSummary task={task} {...summaryProps} />
+          <TaskSummary task={task} isFrozen={isFrozen} {...summaryProps} />
         </Touchable>
       </View>
       {children}

@@ -30,7 +30,10 @@ const EMPTY_ZONE_TEXTS = {
   },
 };
 
-/** A done task that is still open in `previousTasks` keeps its position and size while it animates. */
+/**
+ * A row is a task, the toggle of the done tasks, or `{ id, completingTask }` for a done task that is
+ * still open in `previousTasks`, which keeps its position and size while it animates.
+ */
 function buildRows(tasks, previousTasks, isDoneExpanded) {
   const previousTasksById = new Map(
     previousTasks.map((task) => [task.id, task]),
@@ -39,16 +42,14 @@ function buildRows(tasks, previousTasks, isDoneExpanded) {
   const doneRows = [];
   for (const task of tasks) {
     const previousTask = previousTasksById.get(task.id) ?? task;
-    if (!task.isDone)
-      openRows.push({ key: task.id, task, isCompleting: false });
-    else if (!previousTask.isDone)
-      openRows.push({ key: task.id, task: previousTask, isCompleting: true });
-    else doneRows.push({ key: task.id, task, isCompleting: false });
+    if (!task.isDone) openRows.push(task);
+    else if (previousTask.isDone) doneRows.push(task);
+    else openRows.push({ id: task.id, completingTask: previousTask });
   }
 
   if (doneRows.length === 0) return openRows;
   const toggleRow = {
-    key: "doneToggle",
+    id: "doneToggle",
     doneCount: doneRows.length,
     isExpanded: isDoneExpanded,
   };
@@ -120,21 +121,19 @@ export const ZonePage = memo(function ZonePage({
     () => buildRows(tasks, previousTasks, isDoneExpanded),
     [tasks, previousTasks, isDoneExpanded],
   );
-  const isAllDone = rows.length === 1 && !rows[0].task;
+  const isAllDone = rows.length === 1 && rows[0].doneCount > 0;
 
   const renderItem = useCallback(
-    ({ item: { task, isCompleting, doneCount, isExpanded } }) =>
-      task ? (
+    ({ item }) => {
+      if (item.doneCount)
+        return <DoneToggle {...item} onChange={setIsDoneExpanded} />;
+      const isCompleting = Boolean(item.completingTask);
+      return (
         <CollapsibleRow isCompleting={isCompleting}>
-          {renderTask(task, isCompleting)}
+          {renderTask(item.completingTask ?? item, isCompleting)}
         </CollapsibleRow>
-      ) : (
-        <DoneToggle
-          doneCount={doneCount}
-          isExpanded={isExpanded}
-          onChange={setIsDoneExpanded}
-        />
-      ),
+      );
+    },
     [renderTask],
   );
 
@@ -142,7 +141,8 @@ export const ZonePage = memo(function ZonePage({
     <FlatList
       data={rows}
       renderItem={renderItem}
-
+      // Memoizes the cells, so that only those with a new row render again.
+      strictMode
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       // An off-screen page renders only what a swipe would reveal.

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { useApp } from "../../hooks/useApp";
-import { useTagsById } from "../../hooks/useTags";
+import { useTaskTags } from "../../hooks/useTags";
 import { setTaskDeferral } from "../../store/deferralActions";
-import { setTaskDone } from "../../store/taskActions";
 import { TaskCard } from "../board/TaskCard";
 import { PillButton } from "../common/PillButton";
 import { PillRow } from "../common/PillRow";
@@ -14,14 +13,13 @@ export const LaterTaskCard = memo(function LaterTaskCard({ task, onOpenMenu }) {
   const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
-  const tagsById = useTagsById();
+  const tags = useTaskTags(task);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <TaskCard
       task={task}
-      tagsById={tagsById}
-      onToggle={() => setTaskDone(app, task.id, true)}
+      tags={tags}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
       onLongPress={() => onOpenMenu(task.id)}
     >

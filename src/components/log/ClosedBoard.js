@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { groupTasksByZone } from "../../domain/board";
 import { toDateString } from "../../domain/dates";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
+import { getTaskTags } from "../../domain/tags";
 import { countDoneItems } from "../../domain/tasks";
 import { ZONES } from "../../domain/zones";
 import { useApp } from "../../hooks/useApp";
@@ -51,7 +52,7 @@ export function ClosedBoard({ week, tagsById }) {
     (task) => (
       <TaskCard
         task={task}
-        tagsById={tagsById}
+        tags={getTaskTags(task, tagsById)}
         isFrozen
         onPress={() =>
           navigation.push("ClosedWeek", { weekId: week.id, taskId: task.id })

@@ -1,10 +1,24 @@
 import { View } from "react-native";
 import { formatMinutes } from "../../domain/dateFormats";
+import { useOptimisticToggle } from "../../hooks/useOptimisticToggle";
 import { Checkbox } from "../common/SelectionControls";
 import { CheckboxMark } from "../common/SelectionMarks";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { useStyles } from "./StepRow.styles";
+
+function StepCheckbox({ step, onToggle }) {
+  const styles = useStyles();
+  const [isChecked, toggleDone] = useOptimisticToggle(step.isDone, onToggle);
+  return (
+    <Checkbox
+      label={step.text}
+      isChecked={isChecked}
+      onChange={toggleDone}
+      style={styles.checkbox}
+    />
+  );
+}
 
 /** A step with its estimate. It is read-only without `onToggle`; `buttonProps` go to its text. */
 export function StepRow({ step, onToggle, ...buttonProps }) {
@@ -43,12 +57,7 @@ export function StepRow({ step, onToggle, ...buttonProps }) {
     );
   return (
     <View style={styles.row}>
-      <Checkbox
-        label={step.text}
-        isChecked={step.isDone}
-        onChange={onToggle}
-        style={styles.checkbox}
-      />
+      <StepCheckbox step={step} onToggle={onToggle} />
       <Touchable
         label={[`Edit ${step.text}`, estimate].filter(Boolean).join(", ")}
         style={styles.body}

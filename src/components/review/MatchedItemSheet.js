@@ -1,4 +1,5 @@
-import { useAppStore } from "../../hooks/useApp";
+import { getTaskTags } from "../../domain/tags";
+import { useTagsById } from "../../hooks/useTags";
 import { useTask } from "../../hooks/useTasks";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -9,7 +10,7 @@ import { TaskChanges } from "./TaskChanges";
 /** Shows the task that `item` changes, and lets the user add the item as a task of its own. */
 export function MatchedItemSheet({ item, onAddSeparately, onClose }) {
   const task = useTask(item.matchedTaskId);
-  const tagsById = useAppStore("board", (state) => state.tagsById);
+  const tagsById = useTagsById();
   if (!task) return null;
 
   const footer = (
@@ -25,7 +26,7 @@ export function MatchedItemSheet({ item, onAddSeparately, onClose }) {
   return (
     <Sheet title="Is this the same task?" footer={footer} onClose={onClose}>
       <Card>
-        <TaskSummary task={task} tagsById={tagsById} />
+        <TaskSummary task={task} tags={getTaskTags(task, tagsById)} />
       </Card>
       <TaskChanges item={item} />
     </Sheet>

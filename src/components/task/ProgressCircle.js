@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { View } from "react-native";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 import { getTaskProgress } from "../../domain/tasks";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../hooks/useTheme";
+import { useStyles } from "./ProgressCircle.styles";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -18,8 +20,23 @@ const SECTOR_PROPS = {
   fill: "none",
 };
 
-function AnimatedSector({ color, offset, initialOffset }) {
-  const animatedOffset = useAnimatedNumber(offset, initialOffset);
+const getDashOffset = (progress) => SECTOR_CIRCUMFERENCE * (1 - progress);
+
+function StaticSector({ color, progress }) {
+  return (
+    <Circle
+      {...SECTOR_PROPS}
+      stroke={color}
+      strokeDashoffset={getDashOffset(progress)}
+    />
+  );
+}
+
+function AnimatedSector({ color, progress, initialProgress }) {
+  const animatedOffset = useAnimatedNumber(
+    getDashOffset(progress),
+    getDashOffset(initialProgress),
+  );
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: animatedOffset.get(),
   }));
@@ -32,52 +49,55 @@ function AnimatedSector({ color, offset, initialOffset }) {
   );
 }
 
-/** Most circles in a list never change, so one is set up for animation only when it first does. */
-function Sector({ color, progress }) {
-  const offset = SECTOR_CIRCUMFERENCE * (1 - progress);
-  const [initialOffset] = useState(offset);
-  const [hasChanged, setHasChanged] = useState(false);
-  if (!hasChanged && offset !== initialOffset) setHasChanged(true);
-
-  if (hasChanged)
-    return (
-      <AnimatedSector
-        color={color}
-        offset={offset}
-        initialOffset={initialOffset}
-      />
-    );
+function CheckMark() {
   return (
-    progress > 0 && (
-      <Circle {...SECTOR_PROPS} stroke={color} strokeDashoffset={offset} />
-    )
+    <Path
+      d="M-16 1L-5 12L16 -11"
+      stroke={useTheme().colors.background}
+      strokeWidth={8}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      fill="none"
+    />
   );
 }
 
-/** The task's circle, which fills like a clock as its steps are done. */
+/**
+ * The task's circle, which fills like a clock as its steps are done. Most circles in a list are
+ * empty and never change, so the SVG and its animation mount only when they are needed.
+ */
 export function ProgressCircle({ task, size = 26 }) {
-  const { colors, zones } = useTheme();
-  const { text, fill } = zones[task.zone];
-  const ringWidth = Math.max(2, 170 / size);
+  const styles = useStyles();
+  const { text, fill } = useTheme().zones[task.zone];
+  const progress = getTaskProgress(task);
+  const [initialProgress] = useState(progress);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && progress !== initialProgress) setHasChanged(true);
+
+  const Sector = hasChanged ? AnimatedSector : StaticSector;
+  const ringStyle = {
+    width: size,
+    height: size,
+    borderWidth: Math.max(2, Math.round(size / 50)),
+    borderColor: text,
+  };
   return (
-    <Svg width={size} height={size} viewBox="-50 -50 100 100">
-      <Circle
-        r={50 - ringWidth / 2}
-        stroke={text}
-        strokeWidth={ringWidth}
-        fill="none"
-      />
-      <Sector color={fill} progress={getTaskProgress(task)} />
-      {task.isDone && (
-        <Path
-          d="M-16 1L-5 12L16 -11"
-          stroke={colors.background}
-          strokeWidth={8}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          fill="none"
-        />
+    <View style={[styles.ring, ringStyle]}>
+      {(progress > 0 || hasChanged) && (
+        <Svg
+          width={size}
+          height={size}
+          viewBox="-50 -50 100 100"
+          style={styles.drawing}
+        >
+          <Sector
+            color={fill}
+            progress={progress}
+            initialProgress={initialProgress}
+          />
+          {task.isDone && <CheckMark />}
+        </Svg>
       )}
-    </Svg>
+    </View>
   );
 }

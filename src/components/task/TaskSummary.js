@@ -2,7 +2,6 @@ import { View } from "react-native";
 import { formatMinutes } from "../../domain/dateFormats";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
 import { describeRecurrenceRule } from "../../domain/recurrence/rule";
-import { getTaskTags } from "../../domain/tags";
 import { getNextStep, isFlagged } from "../../domain/tasks";
 import { preventLineBreaks } from "../../domain/text";
 import { useApp } from "../../hooks/useApp";
@@ -29,7 +28,7 @@ function TaskDeadlineChip({ task, isFrozen }) {
  */
 export function TaskSummary({
   task,
-  tagsById,
+  tags,
   isFrozen = false,
   leadingChips = [],
 }) {
@@ -63,9 +62,7 @@ export function TaskSummary({
       <Chip key="delegate" icon="user" label={task.delegatedTo} />
     ),
     task.note && <Chip key="note" icon="bookmark" label="Note" />,
-    ...getTaskTags(task, tagsById).map((tag) => (
-      <TagChip key={tag.id} tag={tag} />
-    )),
+    ...tags.map((tag) => <TagChip key={tag.id} tag={tag} />),
   ].filter(Boolean);
 
   return (

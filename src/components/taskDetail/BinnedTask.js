@@ -1,9 +1,8 @@
 import { getRemainingBinDays } from "../../domain/bin";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
-import { getTaskTags } from "../../domain/tags";
 import { formatCount } from "../../domain/text";
 import { useApp, useAppStore } from "../../hooks/useApp";
-import { useTagsById } from "../../hooks/useTags";
+import { useTaskTags } from "../../hooks/useTags";
 import { restoreTask } from "../../store/binActions";
 import { Button } from "../common/Button";
 import { Chip, ChipRow, TagChip, ZoneChip } from "../common/Chip";
@@ -20,7 +19,7 @@ import { NoteCard } from "../task/ParkedNote";
 export function BinnedTask({ task }) {
   const app = useApp();
   const { title, zone, deadline, delegatedTo, note, steps } = task;
-  const tags = getTaskTags(task, useTagsById());
+  const tags = useTaskTags(task);
   const remainingDays = useAppStore("clock", (state) =>
     getRemainingBinDays(task.deletedAt, state.now),
   );

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { formatAbsoluteDeadline } from "../../domain/deadlines";
-import { getTaskTags } from "../../domain/tags";
 import { useApp } from "../../hooks/useApp";
 import { useDeadlineStatus } from "../../hooks/useDeadlineStatus";
-import { useTagsById } from "../../hooks/useTags";
+import { useTaskTags } from "../../hooks/useTags";
 import { updateTask } from "../../store/taskActions";
 import { setTaskTags } from "../../store/taskTagActions";
 import { ChipRow, TagChip } from "../common/Chip";
@@ -54,7 +53,7 @@ function TagsRow({ task }) {
   const styles = useStyles();
   const app = useApp();
   const [isEditing, setIsEditing] = useState(false);
-  const tags = getTaskTags(task, useTagsById());
+  const tags = useTaskTags(task);
   const tagNames = tags.map((tag) => tag.name);
   const chips = (
     <ChipRow style={styles.chips}>

@@ -1,13 +1,10 @@
 import { View } from "react-native";
 import { getTaskProgress } from "../../domain/tasks";
 import { validateTitle } from "../../domain/taskValidation";
-import { useApp } from "../../hooks/useApp";
 import { useAutosavedField } from "../../hooks/useAutosavedField";
-import { setTaskDone } from "../../store/taskActions";
 import { FieldError } from "../common/TextField";
 import { TextInput } from "../common/TextInput";
-import { Touchable } from "../common/Touchable";
-import { ProgressCircle } from "../task/ProgressCircle";
+import { TaskCheckbox } from "../task/TaskCheckbox";
 import { getTitleVariant } from "../task/titleVariant";
 import { useStyles } from "./TitleField.styles";
 
@@ -16,7 +13,6 @@ const LINE_BREAKS = /[\r\n]+/g;
 /** The task's circle, which completes it, and its title, which saves by itself. */
 export function TitleField({ task }) {
   const styles = useStyles();
-  const app = useApp();
   const { inputProps, errorMessage } = useAutosavedField(
     task,
     "title",
@@ -26,15 +22,12 @@ export function TitleField({ task }) {
 
   return (
     <View style={styles.row}>
-      <Touchable
-        role="checkbox"
+      <TaskCheckbox
+        task={task}
         label={`Task, ${Math.round(getTaskProgress(task) * 100)}% done`}
-        aria-checked={task.isDone}
-        onPress={() => setTaskDone(app, task.id, !task.isDone)}
+        size={38}
         style={styles.circle}
-      >
-        <ProgressCircle task={task} size={38} />
-      </Touchable>
+      />
       <View style={styles.field}>
         <TextInput
           {...inputProps}

@@ -1,11 +1,14 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import {
   createTestApp,
+  getStoredTags,
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
+import { setDatabaseReadOnly } from "../../../dev/testing/databaseFaults";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import * as taskSummaryModule from "../../components/task/TaskSummary";
+import { saveActiveTag } from "../../store/tagActions";
 
 async function renderBoard(tasks) {
   const seededApp = await createTestApp();
@@ -14,6 +17,9 @@ async function renderBoard(tasks) {
   await renderApp(app);
   return app;
 }
+
+const getRenderedTitles = (summarySpy) =>
+  new Set(summarySpy.mock.calls.map(([props]) => props.task.title));
 
 test("counts a completed task in its zone's tile", async () => {
   await renderBoard([
@@ -40,17 +46,26 @@ test("completing a task renders no other card", async () => {
   await userEvent.press(screen.getByRole("checkbox", { name: "Pay rent" }));
   await screen.findByRole("button", { name: "1 done" });
 
-  const renderedTitles = summarySpy.mock.calls.map(
-    ([props]) => props.task.title,
-  );
-  expect(new Set(renderedTitles)).toEqual(new Set(["Pay rent"]));
+  expect(getRenderedTitles(summarySpy)).toEqual(new Set(["Pay rent"]));
+});
+
+test("renaming a tag renders only the cards that have it", async () => {
+  const summarySpy = jest.spyOn(taskSummaryModule, "TaskSummary");
+  const app = await renderBoard([
+    { title: "Pay rent", zone: 1, tagNames: ["Home"] },
+    { title: "File taxes", zone: 1, tagNames: ["Work"] },
+  ]);
+  const [homeTag] = getStoredTags(app);
+  summarySpy.mockClear();
+
+  await act(() => saveActiveTag(app, { id: homeTag.id, name: "Flat" }));
+
+  expect(getRenderedTitles(summarySpy)).toEqual(new Set(["Pay rent"]));
 });
 
 test("a task whose completion cannot be saved stays open", async () => {
   const app = await renderBoard([{ title: "Pay rent", zone: 1 }]);
-  await app.database.read((connection) =>
-    connection.execAsync("PRAGMA query_only = ON"),
-  );
+  await setDatabaseReadOnly(app, true);
   jest.spyOn(console, "error").mockImplementationOnce(() => {});
 
   await userEvent.press(screen.getByRole("checkbox", { name: "Pay rent" }));

@@ -8,6 +8,10 @@ import {
   createTestApp,
   getStoredTask,
 } from "../../../dev/testing/createTestApp";
+import {
+  blockDatabase,
+  setDatabaseReadOnly,
+} from "../../../dev/testing/databaseFaults";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import * as stepRowModule from "../../components/plan/StepRow";
@@ -61,9 +65,36 @@ test("ticking a step renders no other step", async () => {
   await userEvent.press(screen.getByRole("checkbox", { name: "Draft" }));
   await screen.findByText("1 of 2");
 
-  expect(rowSpy.mock.calls.map(([props]) => props.step.text)).toEqual([
-    "Draft",
-  ]);
+  const renderedTexts = rowSpy.mock.calls.map(([props]) => props.step.text);
+  expect(new Set(renderedTexts)).toEqual(new Set(["Draft"]));
+});
+
+describe.each([
+  ["a step", "Draft"],
+  ["the task", /^Task,/],
+])("the checkbox of %s", (_, name) => {
+  const getCheckbox = () => screen.getByRole("checkbox", { name });
+
+  test("is checked before the commit", async () => {
+    await openTask({ steps: ["Draft"] });
+    const unblockDatabase = blockDatabase(app);
+
+    await userEvent.press(getCheckbox());
+
+    expect(getCheckbox()).toBeChecked();
+    await act(unblockDatabase);
+  });
+
+  test("is unchecked again after a failed write", async () => {
+    await openTask({ steps: ["Draft"] });
+    await setDatabaseReadOnly(app, true);
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+
+    await userEvent.press(getCheckbox());
+    await screen.findByText(/Couldn’t save/);
+
+    expect(getCheckbox()).not.toBeChecked();
+  });
 });
 
 test("saving an estimate keeps step text that was synced while the sheet was open", async () => {

@@ -3,6 +3,7 @@ import {
   getStoredTask,
   restartTestApp,
 } from "../../../dev/testing/createTestApp";
+import { setDatabaseReadOnly } from "../../../dev/testing/databaseFaults";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { getToast, pressUndo } from "../../../dev/testing/toasts";
 import { Zone } from "../../domain/zones";
@@ -64,9 +65,7 @@ test("Undo of a move keeps a later edit of another field", async () => {
 
 test("a failed write shows an error", async () => {
   const [taskId] = await seedTasks(app, [{ title: "Buy milk" }]);
-  await app.database.read((connection) =>
-    connection.execAsync("PRAGMA query_only = ON"),
-  );
+  await setDatabaseReadOnly(app, true);
   jest.spyOn(console, "error").mockImplementationOnce(() => {});
 
   await updateTask(app, taskId, { title: "Buy oat milk" });
