@@ -28,8 +28,8 @@ export async function shareStatusReport(app, tag) {
   );
   try {
     await textSharing.copyText(report.text);
-    showToast(app, "Status report copied");
     await textSharing.shareText(report);
+    showToast(app, "Status report copied");
   } catch (error) {
     console.error("Sharing the status report failed", error);
     showToast(app, "Couldn’t share the report. Try again.");

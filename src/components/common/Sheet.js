@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useApp } from "../../hooks/useApp";
+import { hideToast } from "../../store/toastStore";
 import { durations, spacing } from "../../theme";
 import { SHEET_HOST_NAME, useSheetRegistration } from "./SheetHost";
 import { SheetPanel } from "./SheetPanel";
@@ -14,7 +15,7 @@ import { useStyles } from "./Sheet.styles";
 function SheetOverlay({ onClose, ...panelProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { lifecycle } = useApp().services;
+  const app = useApp();
   // The portal host renders its sheets as an array.
   const sheetId = useId();
   const handleBackButton = useEffectEvent(() => onClose());
@@ -22,8 +23,12 @@ function SheetOverlay({ onClose, ...panelProps }) {
   useSheetRegistration();
   useEffect(() => {
     Keyboard.dismiss();
-    return lifecycle.addBackButtonHandler(() => handleBackButton());
-  }, [lifecycle]);
+    // An earlier toast would cover the sheet's controls.
+    hideToast(app);
+    return app.services.lifecycle.addBackButtonHandler(() =>
+      handleBackButton(),
+    );
+  }, [app]);
 
   return (
     <Portal hostName={SHEET_HOST_NAME}>

@@ -93,3 +93,13 @@ test("Android's back button closes the open sheet", async () => {
     screen.queryByRole("button", { name: "Analytics" }),
   ).not.toBeOnTheScreen();
 });
+
+test("opening a sheet dismisses the toast", async () => {
+  await renderBoard([{ title: "Pay rent", zone: 1 }]);
+  await userEvent.press(screen.getByRole("checkbox", { name: "Pay rent" }));
+  await screen.findByRole("button", { name: "Undo" });
+
+  await userEvent.press(screen.getByRole("button", { name: "More" }));
+
+  expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
+});
