@@ -7,7 +7,7 @@ import {
   tapButton,
 } from "../support/app";
 import { openLater, tapRow, typeSearchQuery } from "../support/planning";
-import { saveScreenshots, test } from "./support";
+import { blockDatabase, saveScreenshots, test } from "./support";
 
 const TAXES_TASK = {
   title: "File quarterly taxes",
@@ -86,6 +86,13 @@ test("Search @main", async ({ page }) => {
   await typeSearchQuery(page, "plan");
   await page.getByTestId("search-result").first().waitFor();
   await saveScreenshots(page, "search");
+});
+
+test("Search while loading", async ({ page }) => {
+  await openApp(page, { path: "/search" });
+  await blockDatabase(page);
+  await typeSearchQuery(page, "plan");
+  await saveScreenshots(page, "search-loading");
 });
 
 test("Search states", async ({ page }) => {

@@ -34,4 +34,11 @@ export async function saveScreenshots(page, name) {
   }
 }
 
+/** Makes every later query wait forever, so that screens stay in their loading state. */
+export function blockDatabase(page) {
+  return page.evaluate(() => {
+    globalThis.quadrille.app.database.read(() => new Promise(() => {}));
+  });
+}
+
 export { expect };

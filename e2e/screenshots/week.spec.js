@@ -16,7 +16,7 @@ import {
   openFirstWeekLink,
   selectRange,
 } from "../support/weeks";
-import { saveScreenshots, test } from "./support";
+import { blockDatabase, saveScreenshots, test } from "./support";
 
 const FRIDAY = "2027-01-15T16:00:00Z";
 
@@ -109,6 +109,17 @@ test("locked and missing weeks", async ({ page }) => {
   await saveScreenshots(page, "week-locked-analytics");
   await openFirstWeekLink(page);
   await saveScreenshots(page, "week-locked");
+});
+
+test("loading weeks", async ({ page }) => {
+  await openApp(page);
+  await blockDatabase(page);
+  await tapButton(page, "More");
+  await tapButton(page, "Analytics");
+  await saveScreenshots(page, "analytics-loading");
+  await tapButton(page, "Back");
+  await openTab(page, "Log");
+  await saveScreenshots(page, "log-loading");
 });
 
 test("unreadable Log", async ({ page }) => {
