@@ -84,4 +84,10 @@ export const MIGRATIONS = [
 
   CREATE TABLE keyValues (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  `
+  CREATE TABLE textDrafts (
+    taskId TEXT NOT NULL, field TEXT NOT NULL, text TEXT NOT NULL,
+    PRIMARY KEY (taskId, field)
+  );
+  `,
 ];

@@ -10,6 +10,7 @@ import {
   getRecordFields,
   selectJson,
 } from "./recordSql";
+import { deleteTextDrafts } from "./textDrafts";
 import { indexWeeks, updateDerivedTaskColumns } from "./weekIndex";
 
 /*
@@ -78,6 +79,10 @@ async function insertRows(transaction, kind, rows) {
   );
 }
 
+function getTombstoneIds(records) {
+  return records.filter((record) => record.purgedAt).map((record) => record.id);
+}
+
 async function getAffectedTaskIds(transaction, kind, records) {
   if (kind === "task") return records.map((task) => task.id);
   if (kind === "week")
@@ -87,9 +92,7 @@ async function getAffectedTaskIds(transaction, kind, records) {
   if (kind !== "step" && kind !== "taskTag") return [];
 
   // A tombstone has no taskId, so its parent is read from the row that it replaces.
-  const tombstoneIds = records
-    .filter((record) => record.purgedAt)
-    .map((record) => record.id);
+  const tombstoneIds = getTombstoneIds(records);
   const replacedRows =
     tombstoneIds.length > 0
       ? await getRowsById(transaction, kind, tombstoneIds)
@@ -108,6 +111,8 @@ export async function storeRows(transaction, kind, rows) {
   const taskIds = await getAffectedTaskIds(transaction, kind, records);
 
   await insertRows(transaction, kind, rows);
+  if (kind === "task")
+    await deleteTextDrafts(transaction, getTombstoneIds(records));
   if (kind === "week") await indexWeeks(transaction, records);
   if (kind === "week" || kind === "task")
     await updateDerivedTaskColumns(transaction, taskIds);

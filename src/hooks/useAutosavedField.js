@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { isBlank } from "../domain/text";
 import { saveTaskText } from "../store/taskEditActions";
 import { getTextDraft, setTextDraft } from "../store/textDraftStore";
 import { showToast } from "../store/toastStore";
@@ -9,68 +9,62 @@ import { useLeaveListener } from "./useLeaveListener";
 const AUTOSAVE_DELAY_MS = 800;
 
 /**
- * Returns `{ inputProps, errorMessage }` for the text field `name` of `task`. An edit is saved after
+ * Returns `{ inputProps, errorMessage }` for the text `field` of `task`. An edit is saved after
  * a pause, on blur, on unmount and in the background. A new stored value replaces the text only
  * while the user is not editing it and it has no unsaved edit.
  */
-export function useAutosavedField(task, name, validate) {
+export function useAutosavedField(task, field, validateText) {
   const app = useApp();
-  const draftKey = `${task.id}:${name}`;
-  const storedText = task[name] ?? "";
-  // The text as last loaded or saved. Any other text in the input is an unsaved edit.
+  const storedText = task[field] ?? "";
+  // Null while the input shows the stored text.
+  const [editedText, setEditedText] = useState(
+    () => getTextDraft(app, task.id, field) || null,
+  );
+  // The text from which the edit started, or which it last saved.
   const baseTextRef = useRef(storedText);
-  const [isEditing, setIsEditing] = useState(false);
-  const { control, getValues, setValue, trigger } = useForm({
-    mode: "onChange",
-    defaultValues: { [name]: getTextDraft(app, draftKey) ?? storedText },
-  });
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name, rules: { validate } });
+  const errorMessage =
+    editedText === null ? undefined : validateText(editedText);
 
+  /** Returns whether the task has the edit afterwards. Otherwise it is kept as a draft. */
   async function saveEdit() {
-    const text = getValues(name);
-    if (text !== baseTextRef.current && !validate(text)) {
-      const isSaved = await saveTaskText(app, task.id, name, text);
-      if (isSaved) baseTextRef.current = text;
-    }
-    setTextDraft(app, draftKey, text === baseTextRef.current ? "" : text);
+    if (editedText === null) return true;
+    const isSaved =
+      editedText === baseTextRef.current ||
+      (!errorMessage && (await saveTaskText(app, task.id, field, editedText)));
+    if (isSaved) baseTextRef.current = editedText;
+    const draftText = isSaved || isBlank(editedText) ? "" : editedText;
+    setTextDraft(app, task.id, field, draftText);
+    return isSaved;
   }
 
   const handleTimeout = useEffectEvent(saveEdit);
   useEffect(() => {
     const timeoutId = setTimeout(() => handleTimeout(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [value]);
+  }, [editedText]);
 
   useLeaveListener(() => {
     saveEdit();
-    if (error) showToast(app, `That edit isn’t saved. ${error.message}`);
+    if (errorMessage) showToast(app, `That edit isn’t saved. ${errorMessage}`);
   });
 
-  useEffect(() => {
-    if (isEditing) return;
-    if (getValues(name) !== baseTextRef.current) {
-      trigger(name);
-    } else if (storedText !== baseTextRef.current) {
-      baseTextRef.current = storedText;
-      setValue(name, storedText);
-    }
-  }, [isEditing, storedText, name, getValues, setValue, trigger]);
-
   function handleChangeText(text) {
-    setIsEditing(true);
-    onChange(text);
+    if (editedText === null) baseTextRef.current = storedText;
+    setEditedText(text);
   }
 
-  function handleBlur() {
-    setIsEditing(false);
-    saveEdit();
+  async function handleBlur() {
+    // Text that was typed during the write stays in the input.
+    if (await saveEdit())
+      setEditedText((text) => (text === editedText ? null : text));
   }
 
   return {
-    inputProps: { value, onChangeText: handleChangeText, onBlur: handleBlur },
-    errorMessage: error?.message,
+    inputProps: {
+      value: editedText ?? storedText,
+      onChangeText: handleChangeText,
+      onBlur: handleBlur,
+    },
+    errorMessage,
   };
 }

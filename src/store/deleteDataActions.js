@@ -3,7 +3,6 @@ import { clearDatabase } from "../db/clearDatabase";
 import { signOut } from "./accountActions";
 import { abortSortJob } from "./captureStore";
 import { loadStores } from "./loadStores";
-import { clearTextDrafts } from "./textDraftStore";
 import { hideToast } from "./toastStore";
 
 /** Deletes the account on the server and signs out. Rejects unless the server confirms it. */
@@ -33,7 +32,6 @@ export async function deleteAllData(app) {
 
   await clearDatabase(database);
   await loadStores(app);
-  clearTextDrafts(app);
   services.backupFiles.deleteSharedFile();
   await services.photoStorage.deleteAllPhotos();
   await services.tokenStorage.deleteToken();

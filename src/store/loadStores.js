@@ -3,6 +3,7 @@ import { loadCaptures } from "./captureStore";
 import { loadPreferences } from "./preferencesStore";
 import { loadPremium } from "./premiumStore";
 import { loadSyncState } from "./syncStore";
+import { loadTextDrafts } from "./textDraftStore";
 
 /** Replaces the persisted state of every store with what the database holds. */
 export async function loadStores(app) {
@@ -13,5 +14,6 @@ export async function loadStores(app) {
     loadCaptures(app),
     loadPremium(app),
     loadSyncState(app),
+    loadTextDrafts(app),
   ]);
 }

@@ -1,13 +1,16 @@
 import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
 import { Pressable, View } from "react-native";
 import { parseSteps, validateNewSteps } from "../../domain/plans/parseSteps";
 import { splitLines } from "../../domain/text";
-import { useApp } from "../../hooks/useApp";
+import { useApp, useAppStore } from "../../hooks/useApp";
 import { useLeaveListener } from "../../hooks/useLeaveListener";
 import { useTheme } from "../../hooks/useTheme";
 import { addSteps } from "../../store/stepActions";
-import { getTextDraft, setTextDraft } from "../../store/textDraftStore";
+import {
+  getTextDraft,
+  selectTextDraft,
+  setTextDraft,
+} from "../../store/textDraftStore";
 import { Icon } from "../common/Icon";
 import { FieldError } from "../common/TextField";
 import { TextInput } from "../common/TextInput";
@@ -18,43 +21,36 @@ export function AddStepField({ task, inputRef, onAdd }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const app = useApp();
-  const draftKey = `${task.id}:steps`;
+  const getLines = () => getTextDraft(app, task.id, "steps");
+  const setLines = (lines) => setTextDraft(app, task.id, "steps", lines);
+  const value = useAppStore("textDrafts", (state) =>
+    selectTextDraft(state, task.id, "steps"),
+  );
   const [isFocused, setIsFocused] = useState(false);
-  const { control, getValues, setValue, setError, clearErrors } = useForm({
-    defaultValues: { lines: getTextDraft(app, draftKey) ?? "" },
-  });
-  const {
-    field: { value },
-    fieldState: { error },
-  } = useController({ control, name: "lines" });
+  const [errorMessage, setErrorMessage] = useState();
 
   async function submitLines() {
-    const lines = getValues("lines");
+    const lines = getLines();
     if (lines === "") return;
     const steps = parseSteps(lines);
     const message = validateNewSteps(steps, task.steps.length);
     if (message) {
-      replaceLines(lines.trimEnd());
-      setError("lines", { message });
+      setLines(lines.trimEnd());
+      setErrorMessage(message);
       return;
     }
 
     // The input is cleared before the write, so that the next step can be typed during it.
-    replaceLines("");
+    setLines("");
     if (steps.length === 0) return;
     if (await addSteps(app, task.id, steps)) onAdd();
-    else replaceLines(`${lines.trim()}\n${getValues("lines")}`.trim());
-  }
-
-  function replaceLines(lines) {
-    setValue("lines", lines);
-    setTextDraft(app, draftKey, lines);
+    else setLines(`${lines.trim()}\n${getLines()}`.trim());
   }
 
   function handleChangeText(lines) {
     const hasNewLine = splitLines(lines).length > splitLines(value).length;
-    clearErrors();
-    replaceLines(lines);
+    setErrorMessage(undefined);
+    setLines(lines);
     if (hasNewLine) submitLines();
   }
 
@@ -91,7 +87,7 @@ export function AddStepField({ task, inputRef, onAdd }) {
           onBlur={handleBlur}
           style={styles.input}
         />
-        <FieldError message={error?.message} />
+        <FieldError message={errorMessage} />
       </View>
     </Pressable>
   );

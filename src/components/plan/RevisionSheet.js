@@ -21,13 +21,12 @@ import { RevisionDiff, summarizeDiff } from "./RevisionDiff";
 /** Asks what changed, then previews the revision. The description is kept until one is accepted. */
 export function RevisionSheet({ task, onClose }) {
   const app = useApp();
-  const draftKey = `${task.id}:change`;
   const { isLoading, failure, sendRequest, resetRequest } = usePlanRequest();
   const [revision, setRevision] = useState(null);
   // While saving, the preview keeps the steps from before the commit.
   const [acceptedSteps, setAcceptedSteps] = useState(null);
   const { control, getValues, handleSubmit, reset } = useForm({
-    defaultValues: { change: getTextDraft(app, draftKey) ?? "" },
+    defaultValues: { change: getTextDraft(app, task.id, "change") },
   });
   const steps = acceptedSteps ?? task.steps;
   const rows = useMemo(
@@ -35,7 +34,9 @@ export function RevisionSheet({ task, onClose }) {
     [steps, revision],
   );
 
-  useLeaveListener(() => setTextDraft(app, draftKey, getValues("change")));
+  useLeaveListener(() =>
+    setTextDraft(app, task.id, "change", getValues("change")),
+  );
 
   const submitChange = handleSubmit(({ change }) => {
     Keyboard.dismiss();

@@ -14,21 +14,21 @@ const FIRST_DELEGATION_HINT = `It moves to ${ZONE_LABELS[Zone.DEMANDS].name}, wi
 
 export function DelegateSheet({ task, onClose }) {
   const app = useApp();
-  const draftKey = `${task.id}:delegatedTo`;
   const isDelegated = Boolean(task.delegatedTo);
   const { control, handleSubmit } = useForm({
     defaultValues: {
-      name: getTextDraft(app, draftKey) ?? task.delegatedTo ?? "",
+      name: getTextDraft(app, task.id, "delegatedTo") || task.delegatedTo || "",
     },
   });
+  const setDraft = (text) => setTextDraft(app, task.id, "delegatedTo", text);
   const rules = {
     validate: validateDelegateName,
-    onChange: (event) => setTextDraft(app, draftKey, event.target.value),
+    onChange: (event) => setDraft(event.target.value),
   };
 
   function closeIfSaved(isSaved) {
     if (!isSaved) return;
-    setTextDraft(app, draftKey, "");
+    setDraft("");
     onClose();
   }
 

@@ -2,6 +2,8 @@ import { openNodeConnection } from "../../../dev/testing/nodeSqlite";
 import { getValue, setValue } from "../keyValues";
 import { MIGRATIONS } from "../migrations";
 import { openDatabase } from "../openDatabase";
+import { getUnarchivedTasks } from "../tasks";
+import { getTextDrafts } from "../textDrafts";
 
 const readCounter = (database) =>
   database.read((connection) => getValue(connection, "counter"));
@@ -26,6 +28,30 @@ test("keeps the data of a database that is opened again", async () => {
   const database = await openDatabase(connection, Date.now);
 
   expect(await readCounter(database)).toBe(1);
+});
+
+describe("a database of version 1", () => {
+  async function openVersion1Database() {
+    const connection = openNodeConnection();
+    await connection.execAsync(`${MIGRATIONS[0]}
+      INSERT INTO tasks (id, updatedAt, isDirty, title) VALUES ('task', 1, 1, 'File taxes');
+      PRAGMA user_version = 1;`);
+    return openDatabase(connection, Date.now);
+  }
+
+  test("keeps its tasks", async () => {
+    const database = await openVersion1Database();
+
+    expect(await database.read(getUnarchivedTasks)).toMatchObject([
+      { title: "File taxes" },
+    ]);
+  });
+
+  test("gains the table of text drafts", async () => {
+    const database = await openVersion1Database();
+
+    expect(await database.read(getTextDrafts)).toEqual([]);
+  });
 });
 
 test("refuses a database of a newer version", async () => {

@@ -2,7 +2,9 @@ import { act, renderHook } from "@testing-library/react-native";
 import {
   createTestApp,
   getStoredTask,
+  restartTestApp,
 } from "../../../dev/testing/createTestApp";
+import { setDatabaseReadOnly } from "../../../dev/testing/databaseFaults";
 import { seedTasks } from "../../../dev/testing/seedTasks";
 import { validateTitle } from "../../domain/taskValidation";
 import { updateTask } from "../../store/taskActions";
@@ -127,10 +129,11 @@ test.each(["  ", TOO_LONG_TITLE])(
   },
 );
 
-test("text over the limit returns with its error on the next mount", async () => {
+test("text over the limit returns with its error after a restart", async () => {
   await typeText(TOO_LONG_TITLE);
   await unmountField();
 
+  app = await restartTestApp(app);
   await renderField();
 
   expect(getInput().value).toBe(TOO_LONG_TITLE);
@@ -138,15 +141,12 @@ test("text over the limit returns with its error on the next mount", async () =>
 });
 
 test("an edit that failed to save is saved by the next attempt", async () => {
-  const setQueryOnly = (value) =>
-    app.database.read((connection) =>
-      connection.execAsync(`PRAGMA query_only = ${value}`),
-    );
-  jest.spyOn(console, "error").mockImplementationOnce(() => {});
-  await setQueryOnly("ON");
+  const errorSpy = jest.spyOn(console, "error").mockImplementation(() => {});
+  await setDatabaseReadOnly(app, true);
   await typeText("Annual report");
   await blurField();
-  await setQueryOnly("OFF");
+  await setDatabaseReadOnly(app, false);
+  errorSpy.mockRestore();
 
   await unmountField();
 

@@ -120,11 +120,12 @@ describe("deleteAllData", () => {
   });
 
   test("discards unsaved text", async () => {
-    setTextDraft(device, "note", "Call the accountant");
+    const [taskId] = await seedTasks(device, [{ title: "Report" }]);
+    await setTextDraft(device, taskId, "note", "Call the accountant");
 
     await deleteAllData(device);
 
-    expect(getTextDraft(device, "note")).toBeUndefined();
+    expect(getTextDraft(device, taskId, "note")).toBe("");
   });
 
   test("removes a visible Undo", async () => {

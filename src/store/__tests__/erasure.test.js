@@ -12,6 +12,7 @@ import { createPendingPush, getPendingPush } from "../../sync/push";
 import { createSyncClient } from "../../sync/syncClient";
 import { deleteTask, purgeExpiredTasks, purgeTasks } from "../binActions";
 import { deleteAllData } from "../deleteDataActions";
+import { setTextDraft } from "../textDraftStore";
 
 let directory;
 let app;
@@ -25,6 +26,7 @@ beforeEach(async () => {
     { title: "Secret title", note: "Secret note", steps: ["Secret step"] },
     { title: "Buy milk" },
   ]);
+  await setTextDraft(app, taskId, "change", "Secret draft");
   await deleteTask(app, getStoredTask(app, taskId));
   app.services.setCurrentTime("2027-01-19T09:00");
 });
