@@ -30,6 +30,7 @@ class Settings(DatabaseSettings):
     ai_model: str | None = None
     ai_timeout_seconds: float = 28
     ai_requests_per_minute: int = 60
+    ai_requests_per_client_per_day: int = 500
     ai_requests_per_day: int = 10_000
 
     smtp_host: str | None = None

@@ -4,11 +4,11 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import TypeVar
 
 from app.ai.errors import AiInvalidOutputError, AiTimeoutError, UnreadablePhotoError
 from app.ai.provider import Provider, ProviderDependency, require_provider
+from app.ai.rate_limits import enforce_ai_rate_limits
 from app.ai.revisions import sanitize_revision
 from app.ai.schemas import (
     MAX_CAPTURE_ITEMS,
@@ -23,7 +23,7 @@ from app.ai.schemas import (
 from app.dependencies import EngineDependency, SettingsDependency
 from app.errors import ApiError, PayloadTooLargeError
 from app.media.service import consume_photos
-from app.rate_limits.service import ClientKeyDependency, enforce_rate_limit
+from app.rate_limits.service import ClientKeyDependency
 
 logger = logging.getLogger(__name__)
 
@@ -70,7 +70,7 @@ class AiService:
 
     async def call_provider(self, operation: Callable[[Provider], Awaitable[Result]]) -> Result:
         provider = require_provider(self.provider)
-        await self.enforce_rate_limits()
+        await enforce_ai_rate_limits(self.engine, self.settings, self.client_key, "ai")
         try:
             return await run_with_retry(
                 lambda: operation(provider), self.settings.ai_timeout_seconds
@@ -78,18 +78,6 @@ class AiService:
         except ApiError as error:
             logger.warning("Provider call failed with %s: %s", error.code, error.detail)
             raise
-
-    async def enforce_rate_limits(self) -> None:
-        # The client limit comes first, so requests that it rejects do not use up the global one.
-        await enforce_rate_limit(
-            self.engine,
-            f"ai:{self.client_key}",
-            self.settings.ai_requests_per_minute,
-            timedelta(minutes=1),
-        )
-        await enforce_rate_limit(
-            self.engine, "ai:global", self.settings.ai_requests_per_day, timedelta(days=1)
-        )
 
 
 async def run_with_retry(

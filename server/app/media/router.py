@@ -1,12 +1,11 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 
 from fastapi import APIRouter, UploadFile
 
 from app.ai.errors import AiNotConfiguredError
 from app.ai.provider import ProviderDependency, require_provider
-from app.ai.schemas import MAX_CAPTURE_PHOTOS
+from app.ai.rate_limits import enforce_ai_rate_limits
 from app.dependencies import EngineDependency, SettingsDependency
 from app.errors import describe_errors
 from app.media.errors import (
@@ -17,7 +16,7 @@ from app.media.errors import (
 )
 from app.media.images import normalize_photo
 from app.media.service import store_photo
-from app.rate_limits.service import ClientKeyDependency, RateLimitedError, enforce_rate_limit
+from app.rate_limits.service import ClientKeyDependency, RateLimitedError
 from app.schemas import ApiModel
 
 router = APIRouter(tags=["media"])
@@ -50,12 +49,7 @@ async def upload_photo(
 ) -> UploadResponse:
     """Hold a JPEG of at most 10 MB and 50 megapixels for one sort request within 10 minutes."""
     require_provider(provider)
-    await enforce_rate_limit(
-        engine, f"media:{client_key}", settings.ai_requests_per_minute, timedelta(minutes=1)
-    )
-    await enforce_rate_limit(
-        engine, "media:global", settings.ai_requests_per_day * MAX_CAPTURE_PHOTOS, timedelta(days=1)
-    )
+    await enforce_ai_rate_limits(engine, settings, client_key, "media")
     content = await asyncio.get_running_loop().run_in_executor(
         image_executor, lambda: normalize_photo(file.file.read())
     )
