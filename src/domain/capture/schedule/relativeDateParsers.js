@@ -10,6 +10,7 @@ import { lastDayOfYear } from "date-fns/lastDayOfYear";
 import { min } from "date-fns/min";
 import { nextDay } from "date-fns/nextDay";
 import { previousDay } from "date-fns/previousDay";
+import { setDate } from "date-fns/setDate";
 import { setDay } from "date-fns/setDay";
 
 import {
@@ -38,6 +39,7 @@ import { Requires } from "./results";
 
 const FRIDAY = 5;
 const SATURDAY = 6;
+const MIDDLE_OF_MONTH = 15;
 const TOMORROW = createAlternation(TOMORROW_PHRASES);
 const END_OF = "(?:the )?(?:end[ -]of|last day of)[ -](?:the |this )?";
 const DAY_SPAN = `${COUNT} (?:day|week|wk|month)s?`;
@@ -119,6 +121,12 @@ const RELATIVE_PHRASES = [
     `(?:${END_OF}|end )(${MONTH})`,
     Requires.CLAUSE_END,
     ({ now }, [, name]) => getNextMonthEnd(now, parseMonthIndex(name)),
+  ],
+  [
+    `(?:mid[ -]|(?:the )?middle of )(${MONTH})`,
+    Requires.DUE_KEYWORD,
+    ({ now }, [, name]) =>
+      setDate(getNextMonthStart(now, parseMonthIndex(name)), MIDDLE_OF_MONTH),
   ],
   [
     `${END_OF}quarter|eoq`,

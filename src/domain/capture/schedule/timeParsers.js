@@ -42,6 +42,8 @@ const MERIDIEM_RANGE = `${RANGE_START}${CLOCK_12} ?${MERIDIEM}`;
 const SPOKEN_MERIDIEM_TIME = `(${NUMBER_WORD})${OPTIONAL_SPOKEN_MINUTE} (${MERIDIEM})`;
 const COLON_TIME = `(${HOUR_24}):(${MINUTE})(?::00)?(?: ?[-–] ?${HOUR_24}:${MINUTE})?`;
 const DOTTED_TIME = `at (${HOUR_24})\\.(${MINUTE})${NO_TIME_SUFFIX}`;
+// Without "at", "1h30" is a duration.
+const LETTER_H_TIME = `at (2[0-3]|[01]\\d|[6-9])h(${MINUTE})`;
 const BARE_HOUR = `(?:(at|by|around|before) |(?<=@ ?))(${SPOKEN_HOUR})${OPTIONAL_SPOKEN_MINUTE}${NO_TIME_SUFFIX}${NOT_A_DAY_OF_MONTH}`;
 const DURATION = `${NOT_AFTER_DISTANCE}(?:in|within) ((?:${COUNT}|half an) (?:hour|hr|minute|min)s?)`;
 const VAGUE_TIME = `(?:in the |at )?${DAY_PART}|[ap]m|first thing|lunchtime|eve`;
@@ -134,6 +136,10 @@ export const timeParsers = [
     requires:
       minute % 15 === 0 ? Requires.CLAUSE_END : Requires.ADJACENT_PHRASE,
     ...readClockTime(hour, minute),
+  })),
+  createParser(LETTER_H_TIME, ([, hour, minute]) => ({
+    requires: Requires.NOTHING,
+    ...createExactTime(Number(hour), Number(minute)),
   })),
   createParser(`(${SPOKEN_HOUR}) o['’]?clock`, ([, hour]) => ({
     requires: Requires.CLAUSE_END,
