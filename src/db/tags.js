@@ -1,10 +1,12 @@
+import { compareTags } from "../domain/tags";
 import { buildRecordSql, selectJson } from "./recordSql";
 
 /** Returns the active and retired tags, ordered by name. */
-export function getTags(connection) {
-  return selectJson(
+export async function getTags(connection) {
+  const tags = await selectJson(
     connection,
-    `SELECT json_group_array(${buildRecordSql("tag")} ORDER BY name COLLATE NOCASE) AS json
+    `SELECT json_group_array(${buildRecordSql("tag")}) AS json
      FROM tags WHERE deletedAt IS NULL AND purgedAt IS NULL`,
   );
+  return tags.sort(compareTags);
 }

@@ -109,10 +109,17 @@ export function describeReactivationConflict(tag, tags) {
   return aliasError && `${aliasError} Change that to bring this tag back.`;
 }
 
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
+/** Orders tags by name, with "Sprint 2" before "Sprint 10". */
+export function compareTags(a, b) {
+  return NAME_COLLATOR.compare(a.name, b.name);
+}
+
 /** Returns the tags of `task` by name. A tag that sync has not delivered yet is omitted. */
 export function getTaskTags(task, tagsById) {
   return task.tagIds
     .map((tagId) => tagsById.get(tagId))
     .filter(Boolean)
-    .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+    .sort(compareTags);
 }

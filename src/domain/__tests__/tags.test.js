@@ -1,4 +1,5 @@
 import {
+  compareTags,
   TAG_COLORS,
   describeReactivationConflict,
   groupActiveTagsByKind,
@@ -101,4 +102,14 @@ test("groups the active tags by kind and omits empty groups", () => {
 
 test("a name that would be stored empty is refused", () => {
   expect(validateTagName("\0", [])).toBe("Give the tag a name.");
+});
+
+test.each([
+  ["Sprint 2", "Sprint 10"],
+  ["apple", "Banana"],
+  ["École", "Finance"],
+])("the tag %j is ordered before %j", (firstName, secondName) => {
+  expect(compareTags({ name: firstName }, { name: secondName })).toBeLessThan(
+    0,
+  );
 });
