@@ -1,18 +1,15 @@
-import { View } from "react-native";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { ListSkeleton } from "./ListSkeleton";
 import { ScreenBody } from "./Screen";
-import { Spinner } from "./Spinner";
-import { useStyles } from "./QueryStatus.styles";
 
 /** The body of a screen whose database `query` is loading or has failed. `subject` is a plural noun. */
 export function QueryStatus({ query, subject }) {
-  const styles = useStyles();
   if (!query.error)
     return (
-      <View style={styles.loading}>
-        <Spinner />
-      </View>
+      <ScreenBody>
+        <ListSkeleton label={`Loading your ${subject}`} />
+      </ScreenBody>
     );
   return (
     <ScreenBody>

@@ -54,26 +54,3 @@ export function PlanList({ plans, selectedPlan, isLocked, onSelect }) {
     </View>
   );
 }
-
-/** Has the size of PlanList, so nothing moves when the prices arrive. */
-export function PlanListSkeleton() {
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading plans"
-      style={styles.list}
-    >
-      {Object.keys(PLAN_NAMES).map((planId) => (
-        <View key={planId} style={styles.option}>
-          <View style={[styles.placeholder, styles.markPlaceholder]} />
-          <View style={styles.labels}>
-            <View style={[styles.placeholder, styles.namePlaceholder]} />
-          </View>
-          <View style={[styles.placeholder, styles.pricePlaceholder]} />
-        </View>
-      ))}
-    </View>
-  );
-}

@@ -21,12 +21,4 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.primary,
   },
   labels: { flex: 1 },
-  placeholder: {
-    height: 14,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceVariant,
-  },
-  markPlaceholder: { width: 22, height: 22 },
-  namePlaceholder: { width: "60%" },
-  pricePlaceholder: { width: 52 },
 }));

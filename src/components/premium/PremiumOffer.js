@@ -6,13 +6,14 @@ import { maxFontScales } from "../../theme";
 import { Button } from "../common/Button";
 import { InfoCard } from "../common/InfoCard";
 import { Notice } from "../common/Notice";
+import { ListSkeleton } from "../common/ListSkeleton";
 import { ScreenFooter } from "../common/Screen";
 import { Text } from "../common/Text";
 import { LimitNotice } from "./LimitNotice";
 import { OutcomeNotice } from "./OutcomeNotice";
 import { PaywallBody } from "./PaywallBody";
 import { getPlanLabels } from "./planLabels";
-import { PlanList, PlanListSkeleton } from "./PlanList";
+import { PlanList } from "./PlanList";
 
 function ExpiryNotice({ expiresAt }) {
   const { locale } = useApp().services;
@@ -39,7 +40,7 @@ function PlanChoices({ paywall }) {
       />
     );
   }
-  if (!paywall.plans) return <PlanListSkeleton />;
+  if (!paywall.plans) return <ListSkeleton label="Loading plans" />;
   return (
     <PlanList
       plans={paywall.plans}
