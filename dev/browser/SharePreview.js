@@ -3,19 +3,22 @@ import { Card } from "../../src/components/common/Card";
 import { Sheet } from "../../src/components/common/Sheet";
 import { Text } from "../../src/components/common/Text";
 
-const usePreviewStore = create(() => ({ content: null }));
+const usePreviewStore = create(() => ({ content: null, onClose: null }));
 
-/** `content` is `{ title, text }`, or null to close the preview. */
-export function showSharePreview(content) {
-  usePreviewStore.setState({ content });
+/** Shows `{ title, text }`. Like a share sheet on iOS, it resolves when it is closed. */
+export async function showSharePreview(content) {
+  await new Promise((onClose) =>
+    usePreviewStore.setState({ content, onClose }),
+  );
+  usePreviewStore.setState({ content: null });
 }
 
 /** Shows the text that a phone passes to its share sheet. */
 export function SharePreview() {
-  const content = usePreviewStore((state) => state.content);
+  const { content, onClose } = usePreviewStore();
   if (!content) return null;
   return (
-    <Sheet title={content.title} onClose={() => showSharePreview(null)}>
+    <Sheet title={content.title} onClose={onClose}>
       <Card>
         <Text testID="shared-text" variant="callout" selectable>
           {content.text}

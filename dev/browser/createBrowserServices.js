@@ -16,7 +16,7 @@ export function createBrowserServices(deviceServices) {
     ...deviceServices,
     localeWeekStartsOn:
       (new Intl.Locale(locale).getWeekInfo?.().firstDay ?? 1) % 7,
-    openSystemSettings: async () =>
+    openSystemSettings: () =>
       showSharePreview({
         title: "System settings",
         text: "On a phone, this opens Quadrille’s page in the system settings.",
@@ -34,7 +34,7 @@ export function createBrowserServices(deviceServices) {
     speech: { ...speech, requestPermission: async () => true },
     textSharing: {
       ...textSharing,
-      shareText: async (content) => showSharePreview(content),
+      shareText: showSharePreview,
     },
     tokenStorage,
   };

@@ -61,6 +61,7 @@ test("Capture and Review @main", async ({ page }) => {
     .scrollIntoViewIfNeeded();
   await saveScreenshots(page, "review-duplicates");
   await tapButton(page, "Add to board");
+  await page.getByRole("status").waitFor();
   await saveScreenshots(page, "review-added");
 });
 

@@ -36,7 +36,7 @@ test("filtered Board @main", async ({ page }) => {
   await saveScreenshots(page, "filter-report");
 });
 
-test("filter states", async ({ page }) => {
+test("filter states @main", async ({ page }) => {
   await openApp(page);
   await seedTasks(page, [{ title: "Buy milk" }]);
   await tapButton(page, "Filter by tag: All");

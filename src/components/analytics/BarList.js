@@ -7,11 +7,15 @@ import { Text } from "../common/Text";
 import { useStyles } from "./BarList.styles";
 
 const BAR_HEIGHT = 8;
+const MAX_SHORT_NAME_LENGTH = 12;
 
 /** A horizontal bar for each of `items`, `{ id, name, color, count }`. `unit` is read after a count. */
 export function BarList({ items, unit }) {
   const styles = useStyles();
   const maxCount = Math.max(...items.map((item) => item.count));
+  const hasLongName = items.some(
+    (item) => item.name.length > MAX_SHORT_NAME_LENGTH,
+  );
   return (
     <View style={styles.list}>
       {items.map(({ id, name, color, count }) => (
@@ -26,7 +30,7 @@ export function BarList({ items, unit }) {
             variant="callout"
             maxFontSizeMultiplier={maxFontScales.header}
             numberOfLines={2}
-            style={styles.name}
+            style={hasLongName ? styles.wideName : styles.name}
           >
             {name}
           </Text>

@@ -9,6 +9,7 @@ import {
 } from "../../domain/weeks/statistics";
 import { ZONES, ZONE_LABELS } from "../../domain/zones";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { Text } from "../common/Text";
 import { ChartCard } from "./ChartCard";
@@ -23,6 +24,7 @@ const MAX_TOTAL_BAR_WIDTH = 208;
 // With more columns than these, only the highest shows its count, and only the ends their dates.
 const MAX_COLUMNS_WITH_COUNTS = 13;
 const MAX_COLUMNS_WITH_DATES = 9;
+const MAX_COMPACT_COLUMNS_WITH_DATES = 6;
 
 function ChartLabel(props) {
   const styles = useStyles();
@@ -101,10 +103,13 @@ function ZoneLegend() {
 export function DoneChart({ analytics }) {
   const styles = useStyles();
   const calendar = useCalendar();
+  const { isCompact } = useLayout();
   const { columns, weeksPerColumn, startDate, endDate } = analytics;
   const isAverage = weeksPerColumn > 1;
   const hasColumnCounts = columns.length <= MAX_COLUMNS_WITH_COUNTS;
-  const hasColumnDates = columns.length <= MAX_COLUMNS_WITH_DATES;
+  const hasColumnDates =
+    columns.length <=
+    (isCompact ? MAX_COMPACT_COLUMNS_WITH_DATES : MAX_COLUMNS_WITH_DATES);
   const barWidth = Math.min(
     MAX_BAR_WIDTH,
     Math.floor(MAX_TOTAL_BAR_WIDTH / columns.length),

@@ -1,8 +1,6 @@
 import { createThemedStyles } from "../../hooks/useTheme";
-import { spacing } from "../../theme";
 
 export const useStyles = createThemedStyles(() => ({
-  toolbar: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.lg },
-  spacer: { flexGrow: 1 },
+  toolbar: { flexDirection: "row", alignItems: "center", gap: 6 },
+  filter: { flex: 1, alignItems: "flex-start" },
 }));

@@ -2,10 +2,12 @@ import { useCallback, useDeferredValue, useLayoutEffect, useRef } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 import { ZONES, ZONE_LABELS } from "../../domain/zones";
 import { useLayout } from "../../hooks/useLayout";
+import { useTheme } from "../../hooks/useTheme";
 import { useStyles } from "./ZonePager.styles";
 
-function ZoneMatrix({ renderPage }) {
+function ZoneMatrix({ selectedZone, renderPage }) {
   const styles = useStyles();
+  const { zones } = useTheme();
   return (
     <View style={styles.matrix}>
       {ZONES.map((zone) => (
@@ -16,6 +18,11 @@ function ZoneMatrix({ renderPage }) {
           style={styles.quadrant}
         >
           {renderPage(zone)}
+          {zone === selectedZone && (
+            <View
+              style={[styles.marker, { backgroundColor: zones[zone].text }]}
+            />
+          )}
         </View>
       ))}
     </View>

@@ -12,4 +12,5 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.outline,
   },
+  marker: { position: "absolute", top: 0, left: 0, right: 0, height: 2 },
 }));

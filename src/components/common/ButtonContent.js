@@ -11,6 +11,7 @@ export function ButtonContent({
   color,
   textVariant,
   iconSize,
+  numberOfLines,
 }) {
   const styles = useStyles();
   return (
@@ -21,6 +22,7 @@ export function ButtonContent({
         maxFontSizeMultiplier={maxFontScales.control}
         color={color}
         isCentered
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

@@ -9,6 +9,7 @@ export const useStyles = createThemedStyles(() => ({
     gap: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  compactContainer: { paddingVertical: spacing.xs },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
   actions: {

@@ -9,6 +9,7 @@ export function PillButton({
   icon,
   trailingIcon,
   isSelected = false,
+  numberOfLines,
   style,
   ...props
 }) {
@@ -23,6 +24,7 @@ export function PillButton({
           color={isSelected ? "onPrimary" : "primary"}
           textVariant="captionStrong"
           iconSize={15}
+          numberOfLines={numberOfLines}
         />
       </View>
     </Touchable>

@@ -17,6 +17,7 @@ export function TagFilterButton() {
         icon="filter"
         trailingIcon="x"
         label={tag.name}
+        numberOfLines={1}
         aria-label={`Clear filter: ${tag.name}`}
         onPress={() => setTagFilter(app, null)}
       />

@@ -31,9 +31,12 @@ function ClosedWeekChips({ week }) {
         icon="archive"
         label={`Closed ${formatAbsoluteDeadline(toDateString(week.closedAt), locale)}`}
       />
-      <Chip icon="check" label={`${doneCount} done`} />
+      <Chip icon="check" label={`${doneCount.toLocaleString()} done`} />
       {openCount > 0 && (
-        <Chip icon="arrow-right" label={`${openCount} rolled over`} />
+        <Chip
+          icon="arrow-right"
+          label={`${openCount.toLocaleString()} rolled over`}
+        />
       )}
     </ChipRow>
   );
