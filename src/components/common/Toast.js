@@ -47,6 +47,8 @@ export function Toast({ isRaised }) {
     toast.action.onPress();
   }
 
+  // An emptied container would collapse, and move the fading toast onto the controls below it.
+  if (!toast) return null;
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
@@ -56,38 +58,36 @@ export function Toast({ isRaised }) {
         { marginBottom: insets.bottom },
       ]}
     >
-      {toast && (
-        <Animated.View
-          role="status"
-          entering={FadeInDown.duration(durations.short)}
-          exiting={FadeOut.duration(durations.short)}
-          style={styles.toast}
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(durations.short)}
+        exiting={FadeOut.duration(durations.short)}
+        style={styles.toast}
+      >
+        <Text
+          variant="callout"
+          maxFontSizeMultiplier={maxFontScales.control}
+          color="onPrimary"
+          style={styles.message}
         >
-          <Text
-            variant="callout"
-            maxFontSizeMultiplier={maxFontScales.control}
-            color="onPrimary"
-            style={styles.message}
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable
+            label={toast.action.label}
+            onPress={handleActionPress}
+            style={styles.action}
           >
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Touchable
-              label={toast.action.label}
-              onPress={handleActionPress}
-              style={styles.action}
+            <Text
+              variant="button"
+              maxFontSizeMultiplier={maxFontScales.control}
+              color="onPrimary"
             >
-              <Text
-                variant="button"
-                maxFontSizeMultiplier={maxFontScales.control}
-                color="onPrimary"
-              >
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
-        </Animated.View>
-      )}
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
     </KeyboardStickyView>
   );
 }
