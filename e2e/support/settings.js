@@ -1,6 +1,6 @@
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { openTab, tapButton } from "./app";
-import { expect } from "./fixtures";
+import { expect, test } from "./fixtures";
 
 export const TRIAL_BUTTON = "Start 7-day free trial";
 
@@ -47,13 +47,11 @@ export async function saveBackup(page) {
 
 /** Picks a file with `content` on the Backup screen. */
 export async function chooseBackup(page, content) {
+  const path = test.info().outputPath("backup.json");
+  await writeFile(path, content);
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     tapButton(page, "Choose a backup"),
   ]);
-  await fileChooser.setFiles({
-    name: "backup.json",
-    mimeType: "application/json",
-    buffer: Buffer.from(content),
-  });
+  await fileChooser.setFiles(path);
 }
